@@ -41,7 +41,7 @@ function createFaceSvg({ gender, variantIndex, skinColor }) {
     mouth: [`happy${selectCyclically(MOUTH_VARIANTS, variantIndex)}`],
     eyebrows: ['variant07'],
     head: ['variant04'],
-    beard: ['variant02'],
+    beard: ['variant01'],
     hairColor: [selectCyclically(HAIR_COLORS, featureIndex)],
     skinColor: [skinColor],
     beardProbability: isMale && variantIndex % 3 === 0 ? 100 : 0,
