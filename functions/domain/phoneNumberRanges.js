@@ -5,6 +5,7 @@ const MIN_INTERNATIONAL_DIGIT_COUNT = 10;
 
 // Any symbol, and the three letters typed as a dash. A colon marks a time and ¥ a price.
 const SEPARATOR_PATTERN = /^(?:[^a-z:¥￥$ぁ-ゖァ-ヺ\u4e00-\u9fff]|[の一]){1,4}$/i;
+const THOUSANDS_GROUP_PATTERN = /^\d,\d{3}(?![\d-])/;
 const UNIT_SUFFIX_PATTERN = /^(?::\d|[円年月時歳])/;
 const JAPAN_PREFIX_PATTERN = /^810?/;
 const ELEVEN_DIGIT_NUMBER_PATTERN = /^0[25-9]0\d{8}$/;
@@ -34,6 +35,8 @@ function isPhoneNumber(digits, groupLengths, hasPlusSign) {
 /** Returns the range of the longest phone number that starts at `groups[firstIndex]`, or null. */
 function findRangeFromGroup(text, groups, firstIndex) {
   const digitIndex = groups[firstIndex].index;
+  if (THOUSANDS_GROUP_PATTERN.test(text.slice(Math.max(digitIndex - 2, 0), digitIndex + 4)))
+    return null;
   const hasPlusSign = text[digitIndex - 1] === '+';
   const groupLengths = [];
   let digits = '';
