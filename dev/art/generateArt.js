@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import * as prettier from 'prettier';
 import sharp from 'sharp';
+import { PROPOSAL_COVER_ART_NAMES } from '../../functions/domain/communityCovers.js';
 import { createPortraitSvg } from './portraits.js';
 import { SCREEN_ART_NAMES } from './screenArtNames.js';
 
@@ -91,7 +92,9 @@ async function writeArtImageMap(artNames) {
 }
 
 const coverArtNames = catalog.map((community) => community.cover.art);
-const artNames = [...new Set([...SCREEN_ART_NAMES, ...coverArtNames])].sort();
+const artNames = [
+  ...new Set([...SCREEN_ART_NAMES, ...PROPOSAL_COVER_ART_NAMES, ...coverArtNames]),
+].sort();
 
 await writeLogoImages();
 await writeWelcomePortrait('welcome-man.webp', 'male');

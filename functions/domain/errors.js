@@ -31,6 +31,7 @@ export const STATUS_BY_ERROR_CODE = {
   likeLimitReached: 'resource-exhausted',
 
   communityLimitReached: 'resource-exhausted',
+  communityNotJoined: 'failed-precondition',
   proposalLimitReached: 'resource-exhausted',
 
   matchClosed: 'failed-precondition',

@@ -1,0 +1,4 @@
+import { communityOperations } from '../communities/operations.js';
+export const apiOperations = {
+  ...communityOperations,
+};

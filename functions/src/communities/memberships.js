@@ -1,0 +1,103 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { OperationError } from '../../domain/errors.js';
+import { MAX_JOINED_COMMUNITY_COUNT } from '../../domain/limits.js';
+import { assertActive } from '../api/access.js';
+import { writeUserChanges } from '../members/memberSearchIndex.js';
+import { readMemberSources } from '../members/memberSources.js';
+
+function getMembershipReference(firestore, communityId, memberId) {
+  return firestore.doc(`communityMemberships/${communityId}_${memberId}`);
+}
+
+// Transactions never read the community, so simultaneous joins do not contend for its lock.
+function incrementMemberCount(firestore, transaction, communityId, difference) {
+  transaction.update(firestore.doc(`communities/${communityId}`), {
+    memberCount: FieldValue.increment(difference),
+    updatedAt: FieldValue.serverTimestamp(),
+  });
+}
+
+/**
+ * Runs `buildChanges(user, transaction)` on the caller's current user document, applies the changes
+ * that it returns, if any, and resolves to the resulting lists.
+ */
+function updateOwnCommunities({ firestore, caller }, buildChanges) {
+  return firestore.runTransaction(async (transaction) => {
+    const sources = await readMemberSources(firestore, transaction, caller.uid);
+    assertActive(sources);
+    const changes = buildChanges(sources.user, transaction);
+    if (changes) writeUserChanges(firestore, transaction, sources, changes);
+    const { communityIds, pinnedCommunityIds } = { ...sources.user, ...changes };
+    return { communityIds, pinnedCommunityIds };
+  });
+}
+
+export async function joinCommunity(context, { communityId }) {
+  const { firestore, caller, now } = context;
+  const community = await firestore.doc(`communities/${communityId}`).get();
+  if (!community.exists) {
+    throw new OperationError('notFound', `communityId '${communityId}' does not exist`);
+  }
+
+  return updateOwnCommunities(context, ({ communityIds }, transaction) => {
+    if (communityIds.includes(communityId)) return null;
+    if (communityIds.length >= MAX_JOINED_COMMUNITY_COUNT) {
+      throw new OperationError(
+        'communityLimitReached',
+        `communityIds must have at most ${MAX_JOINED_COMMUNITY_COUNT} entries`,
+        { limit: MAX_JOINED_COMMUNITY_COUNT },
+      );
+    }
+    transaction.set(getMembershipReference(firestore, communityId, caller.uid), {
+      communityId,
+      userId: caller.uid,
+      joinedAt: now,
+    });
+    incrementMemberCount(firestore, transaction, communityId, 1);
+    return { communityIds: [...communityIds, communityId] };
+  });
+}
+
+export function leaveCommunity(context, { communityId }) {
+  const { firestore, caller } = context;
+  return updateOwnCommunities(context, ({ communityIds, pinnedCommunityIds }, transaction) => {
+    if (!communityIds.includes(communityId)) return null;
+    transaction.delete(getMembershipReference(firestore, communityId, caller.uid));
+    incrementMemberCount(firestore, transaction, communityId, -1);
+    return {
+      communityIds: communityIds.filter((id) => id !== communityId),
+      pinnedCommunityIds: pinnedCommunityIds.filter((id) => id !== communityId),
+    };
+  });
+}
+
+export function setPinnedCommunities(context, { communityIds: pinnedCommunityIds }) {
+  return updateOwnCommunities(context, ({ communityIds }) => {
+    const unjoinedId = pinnedCommunityIds.find((id) => !communityIds.includes(id));
+    if (unjoinedId) {
+      throw new OperationError('communityNotJoined', `caller has not joined '${unjoinedId}'`);
+    }
+    return { pinnedCommunityIds };
+  });
+}
+
+/** Takes a removed or deleted member out of every community and its count. Safe to repeat. */
+export function leaveAllCommunities({ firestore }, memberId) {
+  return firestore.runTransaction(async (transaction) => {
+    const [sources, memberships] = await Promise.all([
+      readMemberSources(firestore, transaction, memberId),
+      transaction.get(firestore.collection('communityMemberships').where('userId', '==', memberId)),
+    ]);
+    for (const membership of memberships.docs) {
+      transaction.delete(membership.ref);
+      incrementMemberCount(firestore, transaction, membership.get('communityId'), -1);
+    }
+    if (sources.user) {
+      writeUserChanges(firestore, transaction, sources, {
+        communityIds: [],
+        pinnedCommunityIds: [],
+      });
+    }
+  });
+}
