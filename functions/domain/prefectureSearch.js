@@ -6,7 +6,7 @@ const ROMAJI_SUFFIX_BY_KANJI = { 都: 'to', 道: '', 府: 'fu', 県: 'ken' };
 // Folds the other common romanizations into the Hepburn spelling, without long vowels, of the ids.
 const ROMAJI_REPLACEMENTS = [
   [/[\u0300-\u036f'-]/g, ''],
-  [/o(?:[ou]|h(?![aiueo]))/g, 'o'],
+  [/o[ouh]/g, 'o'],
   [/si/g, 'shi'],
   [/ti/g, 'chi'],
   [/(?<![sc])hu/g, 'fu'],
