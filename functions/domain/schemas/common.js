@@ -1,0 +1,31 @@
+import * as v from 'valibot';
+
+const MAX_CURSOR_LENGTH = 1024;
+
+/** A uid, uuid, slug or pair id. The pattern excludes '/', so it is always one path segment. */
+export const documentIdSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9][\w-]{0,127}$/));
+
+export const cursorSchema = v.nullish(v.pipe(v.string(), v.maxLength(MAX_CURSOR_LENGTH)));
+export const emptyInputSchema = v.object({});
+export const pageInputSchema = v.object({ cursor: cursorSchema });
+export const memberInputSchema = v.object({ memberId: documentIdSchema });
+
+function parseTypedInteger(value) {
+  if (typeof value === 'number') return value;
+  const digits = value.normalize('NFKC').trim();
+  if (digits === '') return null;
+  return /^\d+$/.test(digits) ? Number(digits) : NaN;
+}
+
+/** An optional integer, given as a number or as typed text in either width; blank is null. */
+export function createOptionalIntegerSchema(minValue, maxValue, invalidCode) {
+  return v.pipe(
+    v.nullish(v.union([v.string(), v.number()], invalidCode), ''),
+    v.transform(parseTypedInteger),
+    v.check(
+      (value) =>
+        value === null || (Number.isInteger(value) && value >= minValue && value <= maxValue),
+      invalidCode,
+    ),
+  );
+}

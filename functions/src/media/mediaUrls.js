@@ -1,0 +1,36 @@
+import { Buffer } from 'node:buffer';
+import { createHmac, timingSafeEqual } from 'node:crypto';
+
+import { deriveKey } from '../security/deriveKey.js';
+
+const ID_IMAGE_URL_LIFETIME_MS = 5 * 60 * 1000;
+const PHOTO_URL_LIFETIME_MS = 24 * 60 * 60 * 1000;
+
+export function isIdImageKey(key) {
+  return key.startsWith('id/');
+}
+
+function computeSignature(appSecret, key, expiresAt) {
+  return createHmac('sha256', deriveKey(appSecret, 'mediaUrl'))
+    .update(JSON.stringify([key, expiresAt]))
+    .digest('base64url');
+}
+
+export function createSignedMediaUrl({ appSecret, baseUrl, now }, key) {
+  const lifetimeMs = isIdImageKey(key) ? ID_IMAGE_URL_LIFETIME_MS : PHOTO_URL_LIFETIME_MS;
+  const expiresAt = String(now.getTime() + lifetimeMs);
+  const signature = computeSignature(appSecret, key, expiresAt);
+  return `${baseUrl}?${new URLSearchParams({ key, expiresAt, signature })}`;
+}
+
+/** Returns `{ key, remainingMs }` for an unaltered, unexpired query, and null otherwise. */
+export function verifySignedMediaQuery({ appSecret, now }, searchParams) {
+  const key = searchParams.get('key');
+  const expiresAt = searchParams.get('expiresAt');
+  const signature = Buffer.from(searchParams.get('signature') ?? '');
+  const expectedSignature = Buffer.from(computeSignature(appSecret, key, expiresAt));
+  const isAuthentic =
+    signature.length === expectedSignature.length && timingSafeEqual(signature, expectedSignature);
+  const remainingMs = Number(expiresAt) - now.getTime();
+  return isAuthentic && remainingMs > 0 ? { key, remainingMs } : null;
+}

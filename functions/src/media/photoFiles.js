@@ -1,0 +1,22 @@
+export function createPhotoStorageKey(memberId, photoId) {
+  return `photos/${memberId}/${photoId}`;
+}
+
+export function createThumbnailKey(storageKey) {
+  return `${storageKey}-thumbnail`;
+}
+
+/** Builds the Image of a response from a photo document. */
+export async function buildPhotoImage(mediaStore, { storageKey, thumbhash }) {
+  const [url, thumbnailUrl] = await Promise.all([
+    mediaStore.getUrl(storageKey),
+    mediaStore.getUrl(createThumbnailKey(storageKey)),
+  ]);
+  return { key: storageKey, url, thumbnailUrl, thumbhash };
+}
+
+export async function removePhotoFiles(mediaStore, storageKey) {
+  await Promise.all(
+    [storageKey, createThumbnailKey(storageKey)].map((key) => mediaStore.remove(key)),
+  );
+}

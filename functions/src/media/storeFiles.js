@@ -1,0 +1,40 @@
+import * as logger from 'firebase-functions/logger';
+
+import { OperationError } from '../../domain/errors.js';
+
+async function uploadFiles(mediaStore, buffersByKey) {
+  // Waits for every upload, so that none can finish after the clean-up.
+  const results = await Promise.allSettled(
+    Object.entries(buffersByKey).map(([key, buffer]) => mediaStore.upload(key, buffer)),
+  );
+  const failure = results.find(({ status }) => status === 'rejected');
+  if (!failure) return;
+  logger.warn('MediaStore upload failed', failure.reason);
+  throw new OperationError('uploadFailed', 'MediaStore upload failed');
+}
+
+/**
+ * Uploads the files, then calls `createDocument`, which writes `documentReference`. If either
+ * fails, the files are removed, unless a simultaneous retry has created that document.
+ */
+export async function storeFiles(mediaStore, { buffersByKey, documentReference, createDocument }) {
+  try {
+    await uploadFiles(mediaStore, buffersByKey);
+    return await createDocument();
+  } catch (error) {
+    if (!(await documentReference.get()).exists) {
+      await Promise.all(Object.keys(buffersByKey).map((key) => mediaStore.remove(key)));
+    }
+    throw error;
+  }
+}
+
+/** Returns the document that an earlier attempt of the same upload created, or null. */
+export async function readEarlierUpload(caller, documentReference) {
+  const snapshot = await documentReference.get();
+  if (!snapshot.exists) return null;
+  if (snapshot.get('userId') !== caller.uid) {
+    throw new OperationError('permissionDenied', `${snapshot.ref.path} belongs to another member`);
+  }
+  return snapshot.data();
+}

@@ -1,0 +1,14 @@
+import { assertActive } from '../api/access.js';
+import { readMemberSources } from './memberSources.js';
+
+/**
+ * Runs `updateFunction(transaction, sources)` on the caller's own documents. The status is checked
+ * again inside the transaction, so nothing is written after a suspension or erasure has begun.
+ */
+export function runCallerTransaction({ firestore, caller }, updateFunction) {
+  return firestore.runTransaction(async (transaction) => {
+    const sources = await readMemberSources(firestore, transaction, caller.uid);
+    assertActive(sources);
+    return updateFunction(transaction, sources);
+  });
+}

@@ -1,0 +1,75 @@
+import { OperationError } from '../../domain/errors.js';
+import { MAX_PHOTO_COUNT } from '../../domain/limits.js';
+import { normalizeBase64Image } from '../media/normalizeImage.js';
+import {
+  createPhotoStorageKey,
+  createThumbnailKey,
+  removePhotoFiles,
+} from '../media/photoFiles.js';
+import { readEarlierUpload, storeFiles } from '../media/storeFiles.js';
+import { writeMemberSearchIndex } from '../members/memberSearchIndex.js';
+import { runCallerTransaction } from '../members/runCallerTransaction.js';
+import { buildOwnPhoto } from './listOwnPhotos.js';
+
+function assertPhotoCount(photoCount) {
+  if (photoCount <= MAX_PHOTO_COUNT) return;
+  throw new OperationError(
+    'photoLimitReached',
+    `photoCount must be at most ${MAX_PHOTO_COUNT}, got ${photoCount}`,
+    { limit: MAX_PHOTO_COUNT },
+  );
+}
+
+function createPhotoDocument(context, { photoId, replacedPhotoId, storageKey, thumbhash }) {
+  const { firestore, caller, now } = context;
+  return runCallerTransaction(context, (transaction, sources) => {
+    const existingPhoto = sources.photos.find(({ id }) => id === photoId);
+    if (existingPhoto) return existingPhoto;
+
+    const replacedPhoto = sources.photos.find(({ id }) => id === replacedPhotoId);
+    const otherPhotos = sources.photos.filter((photo) => photo !== replacedPhoto);
+    assertPhotoCount(otherPhotos.length + 1);
+
+    const photo = {
+      userId: caller.uid,
+      storageKey,
+      order: replacedPhoto?.order ?? (otherPhotos.at(-1)?.order ?? -1) + 1,
+      review: 'pending',
+      rejectReason: null,
+      thumbhash,
+      createdAt: now,
+    };
+    transaction.create(firestore.doc(`photos/${photoId}`), photo);
+    if (replacedPhoto) {
+      transaction.delete(firestore.doc(`photos/${replacedPhotoId}`));
+      writeMemberSearchIndex(firestore, transaction, { ...sources, photos: otherPhotos });
+    }
+    return photo;
+  });
+}
+
+async function storePhoto(context, documentReference, { photoId, imageBase64, replacedPhotoId }) {
+  const { imageBuffer, thumbnailBuffer, thumbhash } = await normalizeBase64Image(imageBase64);
+  const storageKey = createPhotoStorageKey(context.caller.uid, photoId);
+  return storeFiles(context.mediaStore, {
+    buffersByKey: { [storageKey]: imageBuffer, [createThumbnailKey(storageKey)]: thumbnailBuffer },
+    documentReference,
+    createDocument: () =>
+      createPhotoDocument(context, { photoId, replacedPhotoId, storageKey, thumbhash }),
+  });
+}
+
+/** Adds a pending photo, last or at the position of `replacedPhotoId`, and returns its tile. */
+export async function createPhoto(context, input) {
+  const { firestore, mediaStore, caller } = context;
+  const { photoId, replacedPhotoId } = input;
+  const reference = firestore.doc(`photos/${photoId}`);
+  const photo =
+    (await readEarlierUpload(caller, reference)) ?? (await storePhoto(context, reference, input));
+
+  // Also on a retry, in case the earlier attempt stopped between the commit and this removal.
+  if (replacedPhotoId && !(await firestore.doc(`photos/${replacedPhotoId}`).get()).exists) {
+    await removePhotoFiles(mediaStore, createPhotoStorageKey(caller.uid, replacedPhotoId));
+  }
+  return buildOwnPhoto(mediaStore, { ...photo, id: photoId });
+}
