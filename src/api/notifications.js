@@ -1,0 +1,26 @@
+import { collection, limit, orderBy, query, where } from 'firebase/firestore';
+import { subscribeToQuery } from './snapshots.js';
+
+const INBOX_WINDOW_SIZE = 5;
+
+/** Calls `onPayload` for each notification that reaches the member's inbox from now on. */
+export function subscribeToNotifications(apiClient, onPayload, onError) {
+  const newestNotifications = query(
+    collection(apiClient.firestore, 'notifications'),
+    where('userId', '==', apiClient.auth.currentUser.uid),
+    orderBy('createdAt', 'desc'),
+    limit(INBOX_WINDOW_SIZE),
+  );
+  // The first snapshot is the baseline, so the result does not depend on the phone's clock.
+  let newestCreatedAt = null;
+
+  function handleNotifications(notifications) {
+    const baseline = newestCreatedAt;
+    newestCreatedAt = Math.max(baseline ?? 0, notifications[0]?.createdAt ?? 0);
+    if (baseline === null) return;
+    const arrivals = notifications.filter(({ createdAt }) => createdAt > baseline).reverse();
+    for (const { payload } of arrivals) onPayload(payload);
+  }
+
+  return subscribeToQuery(newestNotifications, handleNotifications, onError);
+}

@@ -1,0 +1,12 @@
+import { onAuthStateChanged, signOut } from 'firebase/auth';
+
+/** Calls `listener` with `{ uid, email }`, or with null while nobody is signed in. */
+export function subscribeToAuthUser(apiClient, listener) {
+  return onAuthStateChanged(apiClient.auth, (user) =>
+    listener(user && { uid: user.uid, email: user.email }),
+  );
+}
+
+export function signOutUser(apiClient) {
+  return signOut(apiClient.auth);
+}

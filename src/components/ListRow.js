@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import { createThemedStyles, radii, shadows, spacing } from '../theme/index.js';
+import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
+import { Touchable } from './Touchable.js';
+
+/** A row card. A pressable row shows a chevron unless `trailing` is given (null shows nothing). */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  isDestructive = false,
+  onPress,
+  style,
+  ...touchableProps
+}) {
+  const styles = useStyles();
+  const Container = onPress ? Touchable : View;
+  const containerProps = onPress && { label: title, accessibilityHint: subtitle, onPress };
+  const chevron = onPress && <Icon name="chevron-forward" size={18} color="textMuted" />;
+  return (
+    <Container style={[styles.row, style]} {...containerProps} {...touchableProps}>
+      {icon ? <Icon name={icon} size={24} color={isDestructive ? 'danger' : 'accent'} /> : leading}
+      <View style={styles.texts}>
+        <AppText variant="rowTitle" color={isDestructive ? 'danger' : 'text'}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="caption" color="textMuted">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing === undefined ? chevron : trailing}
+    </Container>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: 14,
+    borderRadius: radii.row,
+    backgroundColor: colors.surface,
+    ...shadows.row,
+  },
+  texts: { flex: 1, gap: 2 },
+}));

@@ -1,0 +1,25 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** The base of every control: a Pressable with a role, press feedback and a disabled look. */
+export function Touchable({
+  role = 'button',
+  label,
+  isDisabled = false,
+  style,
+  ...pressableProps
+}) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={isDisabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.72, transform: [{ scale: 0.985 }] },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,3 @@
+export function useReceivedLikeCount() {
+  return 0;
+}

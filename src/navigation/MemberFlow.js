@@ -1,0 +1,55 @@
+import { StartupProvider } from '../context/StartupContext.js';
+import { ChatScreen } from '../features/chat/ChatScreen.js';
+import { ClosedChatsScreen } from '../features/chat/ClosedChatsScreen.js';
+import { CommunityDetailScreen } from '../features/communities/CommunityDetailScreen.js';
+import { CommunityProposalScreen } from '../features/communities/CommunityProposalScreen.js';
+import { LegalScreen } from '../features/legal/LegalScreen.js';
+import { MembershipScreen } from '../features/membership/MembershipScreen.js';
+import { PhotosScreen } from '../features/photos/PhotosScreen.js';
+import { BasicInfoEditScreen } from '../features/profile/BasicInfoEditScreen.js';
+import { FreeTimeScreen } from '../features/profile/FreeTimeScreen.js';
+import { ProfileDetailScreen } from '../features/profile/ProfileDetailScreen.js';
+import { ProfileEditScreen } from '../features/profile/ProfileEditScreen.js';
+import { BlockedMembersScreen } from '../features/safety/BlockedMembersScreen.js';
+import { SafetyGuideScreen } from '../features/safety/SafetyGuideScreen.js';
+import { ChangeEmailScreen } from '../features/settings/ChangeEmailScreen.js';
+import { ChangePasswordScreen } from '../features/settings/ChangePasswordScreen.js';
+import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen.js';
+import { LicencesScreen } from '../features/settings/LicencesScreen.js';
+import { SettingsScreen } from '../features/settings/SettingsScreen.js';
+import { IdCaptureScreen } from '../features/verification/IdCaptureScreen.js';
+import { VerificationScreen } from '../features/verification/VerificationScreen.js';
+import { FlowNavigator } from './FlowNavigator.js';
+import { MainTabs } from './MainTabs.js';
+
+const SCREENS = {
+  Tabs: MainTabs,
+  ProfileDetail: ProfileDetailScreen,
+  ProfileEdit: ProfileEditScreen,
+  BasicInfoEdit: BasicInfoEditScreen,
+  Photos: PhotosScreen,
+  FreeTime: FreeTimeScreen,
+  CommunityDetail: CommunityDetailScreen,
+  CommunityProposal: CommunityProposalScreen,
+  Verification: VerificationScreen,
+  IdCapture: IdCaptureScreen,
+  Chat: ChatScreen,
+  ClosedChats: ClosedChatsScreen,
+  Membership: MembershipScreen,
+  SafetyGuide: SafetyGuideScreen,
+  BlockedMembers: BlockedMembersScreen,
+  Settings: SettingsScreen,
+  ChangeEmail: ChangeEmailScreen,
+  ChangePassword: ChangePasswordScreen,
+  Licences: LicencesScreen,
+  Legal: LegalScreen,
+  DeleteAccount: DeleteAccountScreen,
+};
+
+function MemberProviders({ children }) {
+  return <StartupProvider>{children}</StartupProvider>;
+}
+
+export function MemberFlow() {
+  return <FlowNavigator screens={SCREENS} Providers={MemberProviders} />;
+}

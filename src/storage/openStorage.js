@@ -1,0 +1,46 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as v from 'valibot';
+
+const JsonSchema = v.pipe(v.string(), v.parseJson());
+
+async function listKeys(prefix) {
+  const keys = await AsyncStorage.getAllKeys();
+  return keys.filter((key) => key.startsWith(prefix));
+}
+
+/**
+ * Loads every AsyncStorage entry of `scope` into memory, so that reads are synchronous.
+ * `read` returns undefined for an entry that is missing, corrupt or does not match `schema`.
+ */
+export async function openStorage(scope) {
+  const prefix = `hidamari:${scope}:`;
+  const jsonByKey = new Map(await AsyncStorage.multiGet(await listKeys(prefix)));
+  let isDestroyed = false;
+
+  function readEntry(name, schema) {
+    const result = v.safeParse(v.pipe(JsonSchema, schema), jsonByKey.get(prefix + name));
+    return result.success ? result.output : undefined;
+  }
+
+  async function writeEntry(name, value) {
+    // A throttled or in-flight write can arrive after sign-out and must not recreate the entry.
+    if (isDestroyed) return;
+    const json = JSON.stringify(value);
+    jsonByKey.set(prefix + name, json);
+    await AsyncStorage.setItem(prefix + name, json);
+  }
+
+  async function removeEntry(name) {
+    jsonByKey.delete(prefix + name);
+    await AsyncStorage.removeItem(prefix + name);
+  }
+
+  async function destroyStorage() {
+    isDestroyed = true;
+    const keys = [...jsonByKey.keys()];
+    jsonByKey.clear();
+    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  }
+
+  return { read: readEntry, write: writeEntry, remove: removeEntry, destroy: destroyStorage };
+}

@@ -1,0 +1,27 @@
+/**
+ * Every key of the query cache. Entries under 'memberLists' are infinite queries whose pages hold
+ * MemberCards, which lets `memberCache.js` change one member in all lists at once.
+ */
+export const queryKeys = {
+  ownDocument: (collectionName, memberId) => ['ownDocument', collectionName, memberId],
+  ownPhotos: ['ownPhotos'],
+
+  memberLists: ['memberLists'],
+  searches: ['memberLists', 'search'],
+  search: (filters) => ['memberLists', 'search', filters],
+  receivedLikes: ['memberLists', 'receivedLikes'],
+  sentLikes: ['memberLists', 'sentLikes'],
+  communityMembers: (communityId) => ['memberLists', 'communityMembers', communityId],
+  memberProfile: (memberId) => ['memberProfile', memberId],
+
+  likeSummary: ['likeSummary'],
+
+  communities: ['communities'],
+
+  chats: ['chats'],
+  messages: (matchId) => ['messages', matchId],
+
+  blockedMembers: ['blockedMembers'],
+
+  moderation: ['moderation'],
+};

@@ -1,0 +1,3 @@
+export { GRADIENTS } from './colors.js';
+export * from './ThemeContext.js';
+export * from './tokens.js';
