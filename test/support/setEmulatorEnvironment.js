@@ -1,6 +1,9 @@
-const portOffset = Number(process.env.HIDAMARI_PORT_OFFSET ?? 0);
+import { getPorts } from '../../dev/ports.js';
+import { LOOPBACK_HOST, PROJECT_ID } from '../../dev/settings.js';
 
-process.env.FIRESTORE_EMULATOR_HOST = `127.0.0.1:${8080 + portOffset}`;
-process.env.FIREBASE_AUTH_EMULATOR_HOST = `127.0.0.1:${9099 + portOffset}`;
-process.env.GCLOUD_PROJECT = 'demo-hidamari';
+const ports = getPorts();
+
+process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.firestore}`;
+process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.auth}`;
+process.env.GCLOUD_PROJECT = PROJECT_ID;
 process.env.METADATA_SERVER_DETECTION = 'none';

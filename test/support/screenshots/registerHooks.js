@@ -1,0 +1,3 @@
+import { register } from 'node:module';
+
+register('./jsonImportHooks.js', import.meta.url);
