@@ -1,0 +1,3 @@
+import devConfig from '../app.config.js';
+
+export default { ...devConfig, platforms: ['web'] };
