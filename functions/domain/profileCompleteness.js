@@ -1,4 +1,4 @@
-import { isBlankText } from './isBlankText.js';
+import { isBlankText } from './text.js';
 
 const RECOMMENDED_PHOTO_COUNT = 3;
 

@@ -1,6 +1,11 @@
-const INVISIBLE_CHARACTERS = /[\s\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2064]/g;
+const INVISIBLE_CHARACTERS = /[\s\u00AD\u180E\u200B-\u200F\u202A-\u202E\u2060-\u2064]/g;
 const KATAKANA = /[\u30A1-\u30F6]/g;
 const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
+
+/** Returns true when `text` has only white space and zero-width characters. */
+export function isBlankText(text) {
+  return text.replace(INVISIBLE_CHARACTERS, '') === '';
+}
 
 /** Returns a key that is equal for texts that differ only in width, case, kana or spacing. */
 export function normalizeSearchText(text) {

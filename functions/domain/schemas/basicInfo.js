@@ -4,7 +4,7 @@ import { computeAgeInJst } from '../age.js';
 import { ELIGIBILITIES, GENDERS, LANGUAGES } from '../enums.js';
 import { MAX_AGE, MAX_NICKNAME_LENGTH, MIN_AGE } from '../limits.js';
 import { PREFECTURE_IDS } from '../prefectures.js';
-import { isBlankText } from '../isBlankText.js';
+import { isBlankText } from '../text.js';
 import { termsConsentSchema } from './account.js';
 
 function isCalendarDate(text) {

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { isBlankText } from '../text.js';
+
 const MAX_CURSOR_LENGTH = 1024;
 
 /** A uid, uuid, slug or pair id. The pattern excludes '/', so it is always one path segment. */
@@ -9,6 +11,16 @@ export const cursorSchema = v.nullish(v.pipe(v.string(), v.maxLength(MAX_CURSOR_
 export const emptyInputSchema = v.object({});
 export const pageInputSchema = v.object({ cursor: cursorSchema });
 export const memberInputSchema = v.object({ memberId: documentIdSchema });
+
+/** Optional text: trimmed, and null when it is missing or blank. */
+export function createOptionalTextSchema(maxLength, tooLongCode) {
+  return v.pipe(
+    v.nullish(v.string(), ''),
+    v.trim(),
+    v.maxLength(maxLength, tooLongCode),
+    v.transform((text) => (isBlankText(text) ? null : text)),
+  );
+}
 
 function parseTypedInteger(value) {
   if (typeof value === 'number') return value;

@@ -3,7 +3,7 @@ import { COVER_GRADIENT_COUNT, PROPOSAL_COVER_ART_NAMES } from '../communityCove
 import { maskContactDetails } from '../contactMasking.js';
 import { COMMUNITY_CATEGORIES } from '../enums.js';
 import { MAX_COMMUNITY_DESCRIPTION_LENGTH, MAX_COMMUNITY_NAME_LENGTH } from '../limits.js';
-import { isBlankText } from '../isBlankText.js';
+import { isBlankText } from '../text.js';
 
 function createPublicTextSchema({ maxLength, requiredCode, tooLongCode }) {
   return v.pipe(

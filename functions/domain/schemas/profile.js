@@ -17,11 +17,10 @@ import {
   MIN_HEIGHT_CM,
 } from '../limits.js';
 import { createBlankChildFields } from '../profile.js';
-import { isBlankText } from '../isBlankText.js';
-import { createOptionalIntegerSchema } from './common.js';
-import { createOptionalNoteSchema } from './optionalNote.js';
+import { isBlankText } from '../text.js';
+import { createOptionalIntegerSchema, createOptionalTextSchema } from './common.js';
 
-const parentTextSchema = createOptionalNoteSchema(MAX_PARENT_TEXT_LENGTH, 'parentTextTooLong');
+const parentTextSchema = createOptionalTextSchema(MAX_PARENT_TEXT_LENGTH, 'parentTextTooLong');
 
 const commonEntries = {
   intro: v.pipe(
@@ -30,7 +29,7 @@ const commonEntries = {
     v.transform((intro) => (isBlankText(intro) ? '' : intro)),
   ),
   heightCm: createOptionalIntegerSchema(MIN_HEIGHT_CM, MAX_HEIGHT_CM, 'heightInvalid'),
-  occupation: createOptionalNoteSchema(MAX_OCCUPATION_LENGTH, 'occupationTooLong'),
+  occupation: createOptionalTextSchema(MAX_OCCUPATION_LENGTH, 'occupationTooLong'),
   marriageIntent: v.nullish(v.picklist(MARRIAGE_INTENTS), null),
   pastMarriageLessons: parentTextSchema,
   partnerHopes: parentTextSchema,
