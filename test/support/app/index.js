@@ -1,0 +1,2 @@
+export { fixtures } from './fixtures.js';
+export { renderApp } from './renderApp.js';
