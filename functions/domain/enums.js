@@ -7,6 +7,13 @@ export const CHILD_DETAILS_AUDIENCES = ['verified', 'matches'];
 
 export const MARRIAGE_INTENTS = ['soon', 'someday', 'partnership', 'undecided'];
 export const CHILD_SUPPORT_STATUSES = ['pays', 'receives', 'none', 'undisclosed'];
+export const PROFILE_TEXT_FIELDS = [
+  'intro',
+  'occupation',
+  'childPersonality',
+  'pastMarriageLessons',
+  'partnerHopes',
+];
 export const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
 export const DAY_PERIODS = ['morning', 'afternoon', 'evening'];
 

@@ -13,9 +13,9 @@ const TEN_DIGIT_NUMBER_PATTERN = /^0(?![5-9]0)[1-9]\d{8}$/;
 
 /** Dates and times also make runs of 10 or 11 digits, but they come in groups of two. */
 function isDomesticNumber(digits, groupLengths) {
-  if (ELEVEN_DIGIT_NUMBER_PATTERN.test(digits)) return groupLengths[0] !== 2;
-  if (!TEN_DIGIT_NUMBER_PATTERN.test(digits)) return false;
   const isSpelledOut = groupLengths.length === digits.length;
+  if (ELEVEN_DIGIT_NUMBER_PATTERN.test(digits)) return isSpelledOut || groupLengths[0] >= 3;
+  if (!TEN_DIGIT_NUMBER_PATTERN.test(digits)) return false;
   return isSpelledOut || (groupLengths.length <= 3 && groupLengths[groupLengths.length - 1] >= 3);
 }
 

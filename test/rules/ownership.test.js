@@ -39,7 +39,8 @@ const SERVER_ONLY_DOCUMENTS = Object.fromEntries(
     'receipts',
     'rateLimits',
     'auditLog',
-    'bannedEmailHashes',
+    'bannedEmails',
+    'erasures',
   ].map((collectionName) => [`${collectionName}/owner`, { userId: 'owner', fromId: 'owner' }]),
 );
 const ALL_DOCUMENTS = {

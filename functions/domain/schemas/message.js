@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { isBlankText } from '../isBlankText.js';
+import { isBlankText } from '../text.js';
 import { MAX_MESSAGE_LENGTH } from '../limits.js';
 
 export const messageBodySchema = v.pipe(

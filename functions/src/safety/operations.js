@@ -1,0 +1,21 @@
+import * as v from 'valibot';
+
+import { documentIdSchema, memberInputSchema } from '../../domain/schemas/common.js';
+import { reportFormSchema } from '../../domain/schemas/report.js';
+import { blockMember, unblockMember } from './blocks.js';
+import { createReport } from './createReport.js';
+
+export const safetyOperations = {
+  blockMember: { access: 'member', schema: memberInputSchema, handler: blockMember },
+  unblockMember: { access: 'member', schema: memberInputSchema, handler: unblockMember },
+  createReport: {
+    access: 'member',
+    schema: v.object({
+      ...reportFormSchema.entries,
+      reportId: documentIdSchema,
+      memberId: documentIdSchema,
+      matchId: v.nullish(documentIdSchema),
+    }),
+    handler: createReport,
+  },
+};
