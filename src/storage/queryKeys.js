@@ -19,7 +19,14 @@ export const queryKeys = {
   communities: ['communities'],
 
   chats: ['chats'],
+  chatLists: ['chats', 'lists'],
+  chatList: (listName) => ['chats', 'lists', listName],
+  chatSummary: (partnerId) => ['chats', 'summary', partnerId],
+  chatPartner: (partnerId) => ['chatPartner', partnerId],
   messages: (matchId) => ['messages', matchId],
+
+  billingPlans: ['billingPlans'],
+  notificationPermission: ['notificationPermission'],
 
   blockedMembers: ['blockedMembers'],
 
