@@ -5,6 +5,7 @@
 export const queryKeys = {
   ownDocument: (collectionName, memberId) => ['ownDocument', collectionName, memberId],
   ownPhotos: ['ownPhotos'],
+  ownPhotoDocuments: ['ownPhotoDocuments'],
 
   memberLists: ['memberLists'],
   searches: ['memberLists', 'search'],
