@@ -13,11 +13,13 @@ export const queryKeys = {
   receivedLikes: ['memberLists', 'receivedLikes'],
   sentLikes: ['memberLists', 'sentLikes'],
   communityMembers: (communityId) => ['memberLists', 'communityMembers', communityId],
+  memberProfiles: ['memberProfile'],
   memberProfile: (memberId) => ['memberProfile', memberId],
 
   likeSummary: ['likeSummary'],
 
   communities: ['communities'],
+  ownProposals: ['ownProposals'],
 
   chats: ['chats'],
   chatLists: ['chats', 'lists'],

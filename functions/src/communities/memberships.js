@@ -2,9 +2,9 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { OperationError } from '../../domain/errors.js';
 import { MAX_JOINED_COMMUNITY_COUNT } from '../../domain/limits.js';
-import { assertActive } from '../api/access.js';
 import { writeUserChanges } from '../members/memberSearchIndex.js';
 import { readMemberSources } from '../members/memberSources.js';
+import { runCallerTransaction } from '../members/runCallerTransaction.js';
 
 function getMembershipReference(firestore, communityId, memberId) {
   return firestore.doc(`communityMemberships/${communityId}_${memberId}`);
@@ -22,25 +22,33 @@ function incrementMemberCount(firestore, transaction, communityId, difference) {
  * Runs `buildChanges(user, transaction)` on the caller's current user document, applies the changes
  * that it returns, if any, and resolves to the resulting lists.
  */
-function updateOwnCommunities({ firestore, caller }, buildChanges) {
-  return firestore.runTransaction(async (transaction) => {
-    const sources = await readMemberSources(firestore, transaction, caller.uid);
-    assertActive(sources);
+function updateOwnCommunities(context, buildChanges) {
+  return runCallerTransaction(context, async (transaction, sources) => {
     const changes = buildChanges(sources.user, transaction);
-    if (changes) writeUserChanges(firestore, transaction, sources, changes);
+    if (changes) writeUserChanges(context.firestore, transaction, sources, changes);
     const { communityIds, pinnedCommunityIds } = { ...sources.user, ...changes };
     return { communityIds, pinnedCommunityIds };
   });
 }
 
-export async function joinCommunity(context, { communityId }) {
-  const { firestore, caller, now } = context;
+async function readMemberCount(firestore, communityId) {
   const community = await firestore.doc(`communities/${communityId}`).get();
   if (!community.exists) {
     throw new OperationError('notFound', `communityId '${communityId}' does not exist`);
   }
+  return community.get('memberCount');
+}
 
-  return updateOwnCommunities(context, ({ communityIds }, transaction) => {
+/** Like `updateOwnCommunities`, for an existing community, and with its resulting memberCount. */
+async function updateMembership(context, communityId, buildChanges) {
+  await readMemberCount(context.firestore, communityId);
+  const lists = await updateOwnCommunities(context, buildChanges);
+  return { ...lists, memberCount: await readMemberCount(context.firestore, communityId) };
+}
+
+export function joinCommunity(context, { communityId }) {
+  const { firestore, caller, now } = context;
+  return updateMembership(context, communityId, ({ communityIds }, transaction) => {
     if (communityIds.includes(communityId)) return null;
     if (communityIds.length >= MAX_JOINED_COMMUNITY_COUNT) {
       throw new OperationError(
@@ -61,7 +69,8 @@ export async function joinCommunity(context, { communityId }) {
 
 export function leaveCommunity(context, { communityId }) {
   const { firestore, caller } = context;
-  return updateOwnCommunities(context, ({ communityIds, pinnedCommunityIds }, transaction) => {
+  return updateMembership(context, communityId, (user, transaction) => {
+    const { communityIds, pinnedCommunityIds } = user;
     if (!communityIds.includes(communityId)) return null;
     transaction.delete(getMembershipReference(firestore, communityId, caller.uid));
     incrementMemberCount(firestore, transaction, communityId, -1);
