@@ -6,14 +6,14 @@ import {
   SANCTION_REASONS,
 } from '../enums.js';
 import { MAX_REVIEW_NOTE_LENGTH } from '../limits.js';
-import { createOptionalNoteSchema } from './optionalNote.js';
+import { createOptionalTextSchema } from './common.js';
 
 /** A moderator's `{ code, note }` reason, with `code` from `presetCodes`. */
 export function createReasonSchema(presetCodes) {
   return v.pipe(
     v.object({
       code: v.picklist(presetCodes, 'reasonRequired'),
-      note: createOptionalNoteSchema(MAX_REVIEW_NOTE_LENGTH, 'reasonNoteTooLong'),
+      note: createOptionalTextSchema(MAX_REVIEW_NOTE_LENGTH, 'reasonNoteTooLong'),
     }),
     v.forward(
       v.check(({ code, note }) => code !== 'other' || note !== null, 'reasonNoteRequired'),
