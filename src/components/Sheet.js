@@ -8,6 +8,8 @@ import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
 
 const TALL_SNAP_POINTS = ['100%'];
+// Only a vertical drag moves the sheet, which leaves horizontal drags to sliders inside it.
+const DRAG_THRESHOLDS = [-8, 8];
 
 export const IsInSheetContext = createContext(false);
 
@@ -87,6 +89,8 @@ export function Sheet({ isOpen, onClose, title, header, footer, isTall = false, 
       topInset={insets.top + spacing.md}
       enableDynamicSizing={!isTall}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+      activeOffsetY={DRAG_THRESHOLDS}
+      failOffsetX={DRAG_THRESHOLDS}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}

@@ -4,6 +4,7 @@ import { ClosedChatsScreen } from '../features/chat/ClosedChatsScreen.js';
 import { CommunityDetailScreen } from '../features/communities/CommunityDetailScreen.js';
 import { CommunityProposalScreen } from '../features/communities/CommunityProposalScreen.js';
 import { LegalScreen } from '../features/legal/LegalScreen.js';
+import { LikeProvider } from '../features/likes/LikeContext.js';
 import { MembershipScreen } from '../features/membership/MembershipScreen.js';
 import { PhotosScreen } from '../features/photos/PhotosScreen.js';
 import { BasicInfoEditScreen } from '../features/profile/BasicInfoEditScreen.js';
@@ -47,7 +48,11 @@ const SCREENS = {
 };
 
 function MemberProviders({ children }) {
-  return <StartupProvider>{children}</StartupProvider>;
+  return (
+    <StartupProvider>
+      <LikeProvider>{children}</LikeProvider>
+    </StartupProvider>
+  );
 }
 
 export function MemberFlow() {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, CountBadge, Icon, Touchable } from '../components/index.js';
 import { useUnreadMessageCount } from '../features/chat/hooks/useUnreadMessageCount.js';
-import { useReceivedLikeCount } from '../features/likes/hooks/useReceivedLikeCount.js';
+import { useLikeSummary } from '../features/likes/hooks/useLikeSummary.js';
 import { createThemedStyles, radii, shadows, sizes, spacing } from '../theme/index.js';
 
 const ICON_BY_ROUTE_NAME = {
@@ -16,7 +16,7 @@ const ICON_BY_ROUTE_NAME = {
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const badgeCounts = { Likes: useReceivedLikeCount(), Chats: useUnreadMessageCount() };
+  const badgeCounts = { Likes: useLikeSummary()?.receivedCount, Chats: useUnreadMessageCount() };
 
   function selectTab(route) {
     // useScrollToTop listens to this event.

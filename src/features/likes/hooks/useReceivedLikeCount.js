@@ -1,3 +1,0 @@
-export function useReceivedLikeCount() {
-  return 0;
-}
