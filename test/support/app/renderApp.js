@@ -8,6 +8,7 @@ import { createDevApp } from '../../../dev/createDevApp.js';
 import { createFakeDeviceModules } from '../../../dev/deviceModules.fake.js';
 import { createI18n } from '../../../src/locales/createI18n.js';
 import { authPersistence } from '../../../src/services/authPersistence.js';
+import { openStorage } from '../../../src/storage/openStorage.js';
 import { addCleanupTask, unmountAndCleanUp } from './cleanupTasks.js';
 import * as interactions from './interactions.js';
 import { setAppState } from './mocks/appState.js';
@@ -41,9 +42,12 @@ async function launchApp({ member, fakeState }) {
  * Mounts the real App as a fresh install, on the emulators and the fakes, in place of any app that
  * the test rendered earlier. docs/testing.md lists the controls.
  */
-export async function renderApp({ member, language = 'en', fakeState, faults } = {}) {
+export async function renderApp({ member, language = 'en', fakeState, faults, stored = {} } = {}) {
   await unmountAndCleanUp();
   await AsyncStorage.clear();
+  for (const [name, value] of Object.entries(stored)) {
+    await (await openStorage(`member:${member.uid}`)).write(name, value);
+  }
   getLocales.mockReturnValue([{ languageCode: language }]);
   setAppState('active');
   faults?.(operationFaults.controls);

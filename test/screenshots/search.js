@@ -1,0 +1,58 @@
+import { TEST_LOGINS } from '../../dev/seed/logins.js';
+import * as fixtures from '../support/fixtures/index.js';
+
+async function waitForCards(app) {
+  await app.page
+    .getByRole('button', { name: /^Like |さんにいいね$/ })
+    .first()
+    .waitFor();
+}
+
+export default [
+  {
+    name: 'results',
+    async run({ openApp, t }) {
+      const app = await openApp({ member: TEST_LOGINS.manWithPlan });
+      await waitForCards(app);
+      await app.capture('results');
+      await app.capture('results-with-ad', { height: 6600 });
+      await app.pressControl(t('search.filters'));
+      await app.pressControl(t('search.childrenCounts.2'));
+      await app.capture('filters');
+      await app.pressControl(t('search.filterGroups.prefectures'));
+      await app.pressControl(/^(Kanagawa|神奈川県)$/);
+      await app.pressControl(/^(Tokyo|東京都)$/);
+      await app.capture('filters-prefectures');
+      await app.pressControl(t('common.done'));
+      await app.pressControl(t('search.apply'));
+      await waitForCards(app);
+      await app.capture('results-filtered');
+      await app.goOffline();
+      await app.capture('offline');
+    },
+  },
+  {
+    name: 'states',
+    async run({ openApp, t }) {
+      const app = await openApp({ member: await fixtures.createMember() });
+      await waitForCards(app);
+      const releaseRequests = app.holdOperation('searchMembers');
+      await app.pressControl(t('search.filters'));
+      await app.pressControl(t('search.childrenCounts.3'));
+      await app.pressControl(t('search.filterGroups.prefectures'));
+      await app.pressControl(/^(Kochi|高知県)$/);
+      await app.pressControl(t('common.done'));
+      await app.pressControl(t('search.apply'));
+      await app.capture('loading');
+      releaseRequests();
+      await app.waitForText(t('search.empty.title'));
+      await app.capture('empty');
+      app.failOperation('searchMembers');
+      await app.pressControl(t('search.filters'));
+      await app.pressControl(t('search.childrenCounts.1'));
+      await app.pressControl(t('search.apply'));
+      await app.waitForText(t('common.loadFailedTitle'));
+      await app.capture('error');
+    },
+  },
+];
