@@ -3,6 +3,7 @@ import { ChatScreen } from '../features/chat/ChatScreen.js';
 import { ClosedChatsScreen } from '../features/chat/ClosedChatsScreen.js';
 import { CommunityDetailScreen } from '../features/communities/CommunityDetailScreen.js';
 import { CommunityProposalScreen } from '../features/communities/CommunityProposalScreen.js';
+import { OwnProposalsScreen } from '../features/communities/OwnProposalsScreen.js';
 import { LegalScreen } from '../features/legal/LegalScreen.js';
 import { LikeProvider } from '../features/likes/LikeContext.js';
 import { MembershipScreen } from '../features/membership/MembershipScreen.js';
@@ -32,6 +33,7 @@ const SCREENS = {
   FreeTime: FreeTimeScreen,
   CommunityDetail: CommunityDetailScreen,
   CommunityProposal: CommunityProposalScreen,
+  OwnProposals: OwnProposalsScreen,
   Verification: VerificationScreen,
   IdCapture: IdCaptureScreen,
   Chat: ChatScreen,
