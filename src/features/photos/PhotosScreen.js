@@ -1,5 +1,15 @@
-import { Screen, ScreenHeader } from '../../components/index.js';
+import { useTranslation } from 'react-i18next';
+import { AppText, Screen, ScreenHeader } from '../../components/index.js';
+import { PhotoEditor } from './components/PhotoEditor.js';
+import { usePhotoEditor } from './hooks/usePhotoEditor.js';
 
 export function PhotosScreen() {
-  return <Screen header={<ScreenHeader title="Photos" />} />;
+  const { t } = useTranslation();
+  const editor = usePhotoEditor();
+  return (
+    <Screen header={<ScreenHeader title={t('photos.screenTitle')} />}>
+      <AppText color="textMuted">{t('photos.subtitle')}</AppText>
+      <PhotoEditor editor={editor} />
+    </Screen>
+  );
 }
