@@ -3,7 +3,6 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { OperationError } from '../../domain/errors.js';
 import { DAY_MS, JST_OFFSET_MS } from '../../domain/japanTime.js';
 import {
-  DAILY_LIKE_LIMIT,
   ID_SUBMISSIONS_PER_DAY,
   MESSAGES_PER_MINUTE,
   READS_PER_HOUR,
@@ -19,7 +18,6 @@ const RATE_LIMITS = {
   reads: { limit: READS_PER_HOUR, windowMs: HOUR_MS, errorCode: 'readRateLimited' },
   uploads: { limit: UPLOADS_PER_HOUR, windowMs: HOUR_MS, errorCode: 'uploadRateLimited' },
   messages: { limit: MESSAGES_PER_MINUTE, windowMs: MINUTE_MS, errorCode: 'messageRateLimited' },
-  likes: { limit: DAILY_LIKE_LIMIT, windowMs: DAY_MS, errorCode: 'likeLimitReached' },
   reports: { limit: REPORTS_PER_DAY, windowMs: DAY_MS, errorCode: 'reportRateLimited' },
   idSubmissions: {
     limit: ID_SUBMISSIONS_PER_DAY,

@@ -1,19 +1,12 @@
 import { OperationError } from '../../domain/errors.js';
 import { createPairId } from '../../domain/pairId.js';
-import {
-  assertBelowRateLimit,
-  incrementRateLimitUsage,
-  readRateLimitUsage,
-} from '../api/rateLimits.js';
 import { buildMemberCard, findSharedCommunityIds } from '../members/memberCard.js';
 import { readSharedFreeTimeSlots } from '../members/sharedFreeTime.js';
 import { createMemberUnavailableError, readVisibleMembers } from '../members/visibility.js';
 import { notifyMember } from '../notifications/notifyMember.js';
+import { readRemainingLikeCount, reserveDailyLike } from './dailyLikeLimit.js';
 import { getLikeReference, readRelationship } from './likeState.js';
 import { writeMatch } from './writeMatch.js';
-
-// All of a member's simultaneous likes contend for one counter document.
-const MAX_TRANSACTION_ATTEMPT_COUNT = 10;
 
 async function readPairEntries(context, memberId, options) {
   const { uid } = context.caller;
@@ -35,14 +28,12 @@ async function writeLike(context, transaction, memberId) {
     hasLikedViewer,
     transaction,
   });
-  const usage = await readRateLimitUsage(context, caller.uid, 'likes', transaction);
   if (likeState !== 'none' && likeState !== 'received') {
-    const isMatched = likeState === 'matched';
-    return { recipient, isNew: false, isMatched, remainingLikeCount: usage.remainingCount };
+    const remainingLikeCount = await readRemainingLikeCount(context);
+    return { recipient, isNew: false, isMatched: likeState === 'matched', remainingLikeCount };
   }
 
-  assertBelowRateLimit(usage);
-  incrementRateLimitUsage(transaction, usage);
+  const remainingLikeCount = await reserveDailyLike(context, memberId);
   const isMatched = likeState === 'received';
   transaction.create(getLikeReference(firestore, caller.uid, memberId), {
     fromId: caller.uid,
@@ -56,7 +47,7 @@ async function writeLike(context, transaction, memberId) {
     transaction.update(getLikeReference(firestore, memberId, caller.uid), { state: 'matched' });
     writeMatch(context, transaction, sender, recipient);
   }
-  return { recipient, isNew: true, isMatched, remainingLikeCount: usage.remainingCount - 1 };
+  return { recipient, isNew: true, isMatched, remainingLikeCount };
 }
 
 async function notifyAboutLike(context, { recipient, isMatched }) {
@@ -83,9 +74,8 @@ async function buildMatchResult(context, partner) {
 
 /** A repeated like neither counts nor notifies, and a closed match is never created again. */
 export async function createLike(context, { memberId }) {
-  const outcome = await context.firestore.runTransaction(
-    (transaction) => writeLike(context, transaction, memberId),
-    { maxAttempts: MAX_TRANSACTION_ATTEMPT_COUNT },
+  const outcome = await context.firestore.runTransaction((transaction) =>
+    writeLike(context, transaction, memberId),
   );
   if (outcome.isNew) await notifyAboutLike(context, outcome);
   return {

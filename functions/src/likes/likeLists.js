@@ -1,8 +1,9 @@
 import { ignoreNotFound } from '../api/ignoreNotFound.js';
-import { readRateLimitUsage } from '../api/rateLimits.js';
+import { countDocuments } from '../database/queries.js';
 import { buildMemberCards } from '../members/memberCard.js';
 import { readVisibleMembers } from '../members/visibility.js';
 import { readPage } from '../paging/readPage.js';
+import { readRemainingLikeCount } from './dailyLikeLimit.js';
 import { getLikeReference } from './likeState.js';
 
 const NEWEST_FIRST = [['createdAt', 'desc']];
@@ -63,16 +64,16 @@ async function countReceivedLikes(context) {
     },
   });
   if (nextCursor === null) return entries.length;
-  const { count: totalCount } = (await query.count().get()).data();
+  const totalCount = await countDocuments(query);
   return entries.length + Math.max(0, totalCount - scannedCount);
 }
 
 export async function getLikeSummary(context) {
-  const [receivedCount, usage] = await Promise.all([
+  const [receivedCount, remainingLikeCount] = await Promise.all([
     countReceivedLikes(context),
-    readRateLimitUsage(context, context.caller.uid, 'likes'),
+    readRemainingLikeCount(context),
   ]);
-  return { receivedCount, remainingLikeCount: usage.remainingCount };
+  return { receivedCount, remainingLikeCount };
 }
 
 /** Drops a received like from the caller's list. The sender sees no change. */

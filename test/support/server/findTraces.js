@@ -1,0 +1,26 @@
+// listDocuments also returns the missing parents of orphaned subcollections.
+async function readDocumentTexts(collection) {
+  const references = await collection.listDocuments();
+  if (references.length === 0) return [];
+  const snapshots = await collection.firestore.getAll(...references);
+  const subcollections = (
+    await Promise.all(references.map((reference) => reference.listCollections()))
+  ).flat();
+  return [
+    ...snapshots.map((snapshot) => `${snapshot.ref.path} ${JSON.stringify(snapshot.data())}`),
+    ...(await Promise.all(subcollections.map(readDocumentTexts))).flat(),
+  ];
+}
+
+/** Returns each document, media key and Auth record that contains one of `markers`, in any case. */
+export async function findTraces(server, markers) {
+  const collections = await server.firestore.listCollections();
+  const texts = [
+    ...(await Promise.all(collections.map(readDocumentTexts))).flat(),
+    ...server.mediaStore.listKeys(),
+    ...(await server.auth.listUsers()).users.map((user) => `auth ${JSON.stringify(user)}`),
+  ];
+  return texts.filter((text) =>
+    markers.some((marker) => text.toLowerCase().includes(marker.toLowerCase())),
+  );
+}
