@@ -92,13 +92,20 @@ export function setPinnedCommunities(context, { communityIds: pinnedCommunityIds
 }
 
 /** Takes a removed or deleted member out of every community and its count. Safe to repeat. */
-export function leaveAllCommunities({ firestore }, memberId) {
-  return firestore.runTransaction(async (transaction) => {
+export async function leaveAllCommunities({ firestore }, memberId) {
+  // The member can no longer join, so the list cannot grow before the transaction rereads it.
+  const { docs: candidates } = await firestore
+    .collection('communityMemberships')
+    .where('userId', '==', memberId)
+    .get();
+  if (candidates.length === 0) return;
+
+  await firestore.runTransaction(async (transaction) => {
     const [sources, memberships] = await Promise.all([
       readMemberSources(firestore, transaction, memberId),
-      transaction.get(firestore.collection('communityMemberships').where('userId', '==', memberId)),
+      transaction.getAll(...candidates.map(({ ref }) => ref)),
     ]);
-    for (const membership of memberships.docs) {
+    for (const membership of memberships.filter(({ exists }) => exists)) {
       transaction.delete(membership.ref);
       incrementMemberCount(firestore, transaction, membership.get('communityId'), -1);
     }

@@ -1,0 +1,178 @@
+import { randomUUID } from 'node:crypto';
+import { TEST_LOGINS } from '../../dev/seed/logins.js';
+import * as fixtures from '../support/fixtures/index.js';
+
+const TEXTS_BY_LANGUAGE = {
+  en: {
+    community: 'Child dates OK',
+    picnics: 'Picnics',
+    query: 'outdoors',
+    proposalName: 'Camping under the stars',
+    description: 'Clear nights, a flask of tea and nowhere to be.',
+    otherNames: ['Bread lovers', 'Sunday museums'],
+    note: 'Please have a look at Baking.',
+  },
+  ja: {
+    community: '子連れデートOK',
+    picnics: 'ピクニック',
+    query: 'ｱｳﾄﾄﾞｱ',
+    proposalName: '星空キャンプが好き',
+    description: '晴れた夜に、温かいお茶を持って星を見に行きたい人の集まりです。',
+    otherNames: ['パン好き集まれ', '日曜日は美術館へ'],
+    note: '「パン・お菓子づくり」をのぞいてみてください。',
+  },
+};
+const MEMBER_ROW_TEXT = /, \d\d$|\d\d歳$/;
+
+async function openCommunities({ openApp, t }, member) {
+  const app = await openApp({ member });
+  await app.pressControl(t('common.tabs.Communities'));
+  await app.waitForText(/\d( members?|人)$/);
+  return app;
+}
+
+async function createProposal(member, name, description, cover) {
+  const proposalId = randomUUID();
+  const input = { proposalId, name, description, cover, category: 'hobby' };
+  await fixtures.callOperation(member, 'createCommunityProposal', input);
+  return proposalId;
+}
+
+export default [
+  {
+    name: 'browse',
+    async run(context) {
+      const { t, language } = context;
+      const app = await openCommunities(context, TEST_LOGINS.woman);
+      await app.capture('for-you');
+      await app.pressControl(t('communities.categories.children'));
+      await app.capture('category');
+      await app.fillField(t('communities.searchLabel'), TEXTS_BY_LANGUAGE[language].query);
+      await app.waitForText(t('communities.resultCount', { count: 4 }));
+      await app.capture('search');
+      await app.fillField(t('communities.searchLabel'), 'zzzz');
+      await app.waitForText(t('communities.noResultsTitle'));
+      await app.capture('search-empty');
+      await app.pressControl(t('common.clear'));
+      await app.goOffline();
+      await app.capture('browse-offline');
+    },
+  },
+  {
+    name: 'detail',
+    async run(context) {
+      const { t, language } = context;
+      const app = await openCommunities(context, TEST_LOGINS.woman);
+      await app.pressControl(t('communities.categories.children'));
+      const releaseRequests = app.holdOperation('listCommunityMembers');
+      await app.pressControl(TEXTS_BY_LANGUAGE[language].community);
+      await app.waitForText(t('communities.members'));
+      await app.capture('detail-loading');
+      releaseRequests();
+      await app.waitForText(MEMBER_ROW_TEXT);
+      await app.capture('detail');
+      await app.page.mouse.move(160, 400);
+      await app.page.mouse.wheel(0, 480);
+      await app.capture('detail-members');
+      await app.page.mouse.wheel(0, -480);
+      await app.goOffline();
+      await app.capture('detail-offline');
+    },
+  },
+  {
+    name: 'joined',
+    async run(context) {
+      const { t, language } = context;
+      const name = TEXTS_BY_LANGUAGE[language].picnics;
+      const communityIds = ['thanks-and-sorry', 'cafe-lovers', 'child-dates-ok', 'picnics'];
+      const member = await fixtures.createMember({ communityIds });
+      await fixtures.callOperation(member, 'setPinnedCommunities', {
+        communityIds: ['child-dates-ok'],
+      });
+      const app = await openCommunities(context, member);
+      await app.pressControl(t('communities.joinedTab', { count: 4 }));
+      await app.capture('joined');
+      const endFault = app.failOperation('listCommunityMembers', 'readRateLimited');
+      await app.pressControl(name);
+      await app.waitForText(t('common.loadFailedTitle'));
+      await app.capture('detail-error', { height: 1000 });
+      endFault();
+      await app.pressControl(t('communities.joined'));
+      await app.waitForText(t('communities.leaveTitle', { name }));
+      await app.capture('leave');
+      await app.pressControl(t('communities.leave'));
+      await app.waitForText(MEMBER_ROW_TEXT);
+      app.failOperation('joinCommunity');
+      await app.pressControl(t('communities.join'));
+      await app.waitForText(/couldn’t add|参加できません/);
+      await app.capture('join-failed');
+    },
+  },
+  {
+    name: 'unverified',
+    async run(context) {
+      const { t } = context;
+      const app = await openCommunities(context, await fixtures.createMember({ idStatus: 'none' }));
+      await app.pressControl(t('communities.joinedTab', { count: 0 }));
+      await app.capture('joined-empty');
+      await app.pressControl(t('communities.proposal.title'));
+      await app.waitForText(t('communities.proposal.lockedTitle'));
+      await app.capture('proposal-locked');
+    },
+  },
+  {
+    name: 'proposal',
+    async run(context) {
+      const { t, language } = context;
+      const { proposalName, description, otherNames, note } = TEXTS_BY_LANGUAGE[language];
+      const member = await fixtures.createMember();
+      const app = await openCommunities(context, member);
+      await app.pressControl(t('communities.proposal.title'));
+      await app.pressControl(t('communities.proposal.submit'));
+      await app.waitForText(t('validation.communityNameRequired'));
+      await app.capture('proposal-errors');
+      await app.fillField(t('communities.proposal.name'), proposalName);
+      await app.pressControl(t('communities.categories.hobby'));
+      await app.fillField(t('communities.proposal.description'), description);
+      await app.pressControl(t('communities.cover.pictures.crescent-moon'));
+      await app.pressControl(t('communities.cover.colours.1'));
+      await app.capture('proposal', { height: 1400 });
+
+      await fixtures.callAsModerator('decideCommunityProposal', {
+        proposalId: await createProposal(member, otherNames[0], description, {
+          art: 'shortcake',
+          gradientIndex: 4,
+        }),
+        decision: 'rejected',
+        reason: { code: 'duplicate', note },
+      });
+      const approvedId = await createProposal(member, otherNames[1], description, {
+        art: 'artist-palette',
+        gradientIndex: 3,
+      });
+      // A real approval would add a community to every other scenario's catalog.
+      await fixtures.writeDocument(`communityProposals/${approvedId}`, {
+        state: 'approved',
+        communityId: 'museums',
+      });
+      await app.pressControl(t('communities.proposal.submit'));
+      await app.waitForText(t('communities.proposal.states.open'));
+      await app.capture('own-proposals', { height: 1000 });
+    },
+  },
+  {
+    name: 'sign-up',
+    async run({ openApp, t, language }) {
+      const member = await fixtures.createMember({
+        onboardingStep: 'communities',
+        idStatus: 'none',
+        profile: { intro: 'Weekend picnics and too much coffee.' },
+      });
+      const app = await openApp({ member });
+      const name = TEXTS_BY_LANGUAGE[language].picnics;
+      await app.pressControl(t('communities.joinNamed', { name }));
+      await app.waitForText(t('communities.onboarding.continue', { count: 1 }));
+      await app.capture('sign-up');
+    },
+  },
+];
