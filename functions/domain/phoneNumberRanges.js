@@ -8,6 +8,8 @@ const SEPARATOR_PATTERN = /^(?:[^a-z:¥￥$ぁ-ゖァ-ヺ\u4e00-\u9fff]|[の一]
 const THOUSANDS_GROUP_PATTERN = /^\d,\d{3}(?![\d-])/;
 const UNIT_SUFFIX_PATTERN = /^(?::\d|[円年月時歳])/;
 const JAPAN_PREFIX_PATTERN = /^810?/;
+// Without a plus sign, 81 is a country code only in these groupings; otherwise it can be a price.
+const UNSIGNED_GROUPINGS = ['12', '2-10', '2-2-4-4'];
 const ELEVEN_DIGIT_NUMBER_PATTERN = /^0[25-9]0\d{8}$/;
 const TEN_DIGIT_NUMBER_PATTERN = /^0(?![5-9]0)[1-9]\d{8}$/;
 
@@ -20,16 +22,14 @@ function isDomesticNumber(digits, groupLengths) {
 }
 
 function isPhoneNumber(digits, groupLengths, hasPlusSign) {
+  if (digits[0] === '0') return isDomesticNumber(digits, groupLengths);
   if (!JAPAN_PREFIX_PATTERN.test(digits)) {
-    return hasPlusSign && digits[0] !== '0'
-      ? digits.length >= MIN_INTERNATIONAL_DIGIT_COUNT
-      : isDomesticNumber(digits, groupLengths);
+    return hasPlusSign && digits.length >= MIN_INTERNATIONAL_DIGIT_COUNT;
   }
   const domesticDigits = digits.replace(JAPAN_PREFIX_PATTERN, '0');
-  return (
-    ELEVEN_DIGIT_NUMBER_PATTERN.test(domesticDigits) ||
-    (hasPlusSign && TEN_DIGIT_NUMBER_PATTERN.test(domesticDigits))
-  );
+  const isMobileNumber = ELEVEN_DIGIT_NUMBER_PATTERN.test(domesticDigits);
+  if (hasPlusSign) return isMobileNumber || TEN_DIGIT_NUMBER_PATTERN.test(domesticDigits);
+  return isMobileNumber && UNSIGNED_GROUPINGS.includes(groupLengths.join('-'));
 }
 
 /** Returns the range of the longest phone number that starts at `groups[firstIndex]`, or null. */

@@ -1,3 +1,4 @@
+import { ignoreNotFound } from '../api/ignoreNotFound.js';
 import { getChatSummaryReference, readPartnerId } from './chatDocuments.js';
 
 const BATCH_SIZE = 200;
@@ -20,7 +21,7 @@ export async function markMessagesRead(context, { matchId }) {
   do {
     const batch = firestore.batch().update(summaryReference, { unreadCount: 0 });
     for (const { ref } of unreadMessages.docs) batch.update(ref, { readAt: now });
-    await batch.commit();
+    await ignoreNotFound(batch.commit());
     unreadMessages = await unreadQuery.get();
   } while (!unreadMessages.empty);
 }

@@ -2,6 +2,7 @@ import { expireSubscription, sendExpiryReminder } from '../billing/subscriptionE
 import { deliverMessage } from '../chat/deliverMessage.js';
 import { iterateQuery } from '../database/queries.js';
 import { eraseMember } from '../erasure/eraseMember.js';
+import { createAbandonedCleanupsQuery, finishFileCleanup } from '../media/fileCleanup.js';
 import { removeIdImages } from '../moderation/idReview.js';
 import { finishRemoval } from '../moderation/sanctions.js';
 
@@ -40,6 +41,10 @@ function listTasks(context) {
     {
       query: firestore.collection('erasures'),
       handleDocument: ({ id }) => eraseMember(context, id),
+    },
+    {
+      query: createAbandonedCleanupsQuery(context),
+      handleDocument: (cleanup) => finishFileCleanup(context, cleanup.ref, cleanup.data()),
     },
   ];
 }
