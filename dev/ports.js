@@ -1,8 +1,9 @@
 export const BASE_PORTS = {
-  hub: 4400,
   functions: 5001,
   eventarc: 5002,
   tasks: 5003,
+  hub: 5004,
+  logging: 5005,
   firestore: 8080,
   metro: 8081,
   preview: 8082,

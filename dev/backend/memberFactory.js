@@ -1,6 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { ONBOARDING_STEPS } from '@hidamari/functions/domain/enums.js';
 import { changeModeratorRole } from '@hidamari/functions/src/moderation/moderatorRole.js';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { renderPortrait } from '../art/portraits.js';
 import { renderIdCard } from '../seed/renderIdCard.js';
@@ -12,12 +13,18 @@ const REJECT_REASONS = {
   id: { code: 'unreadable', note: null },
 };
 
+// Letters only: a run of digits in a nickname could be masked as a phone number.
+function createSuffix() {
+  return randomUUID()
+    .slice(0, 8)
+    .replace(/\d/g, (digit) => 'ghijklmnop'[digit]);
+}
+
 function applyDefaults(options) {
-  const suffix = randomUUID().slice(0, 8);
+  const suffix = createSuffix();
   return {
     email: `member-${suffix}@example.com`,
-    // Letters only: a run of digits could be masked as a phone number.
-    nickname: `Member ${suffix.replace(/\d/g, (digit) => 'ghijklmnop'[digit])}`,
+    nickname: `Member ${suffix}`,
     gender: 'female',
     birthDate: '1988-05-12',
     prefecture: 'tokyo',
@@ -57,10 +64,25 @@ function renderBlankImage() {
 export function createMemberFactory(backend) {
   const { auth, firestore, callOperation, createContext } = backend;
   const actions = createMemberActions(backend);
+  // In the emulator a query in a transaction locks its whole collection, so simultaneous photo
+  // writes deadlock for seconds even when they belong to different members.
+  const enqueuePhotoWrite = pLimit(1);
   let reviewerPromise;
 
+  async function createAuthUser(email) {
+    const { uid } = await auth.createUser({ email, password: TEST_PASSWORD, emailVerified: true });
+    return { uid, email, password: TEST_PASSWORD };
+  }
+
+  async function createModerator(email) {
+    const login = await createAuthUser(email);
+    await changeModeratorRole(createContext(), { memberId: login.uid, isModerator: true });
+    const { nickname } = (await firestore.doc(`users/${login.uid}`).get()).data();
+    return { ...login, nickname };
+  }
+
   async function callAsModerator(operation, input, now) {
-    reviewerPromise ??= createMember({ nickname: 'Review team', role: 'moderator' });
+    reviewerPromise ??= createModerator(`reviewer-${createSuffix()}@example.com`);
     return callOperation((await reviewerPromise).uid, operation, input, now);
   }
 
@@ -73,14 +95,16 @@ export function createMemberFactory(backend) {
   async function addPhoto({ uid, gender, variantIndex, now }, photoIndex, decision) {
     const photoId = randomUUID();
     const image = await renderPortrait({ gender, variantIndex, photoIndex });
-    await callOperation(
-      uid,
-      'createPhoto',
-      { photoId, imageBase64: image.toString('base64') },
-      now,
-    );
-    const review = { decision, rejectReason: REJECT_REASONS.photo, now };
-    await decideReview('decidePhoto', { photoId }, review);
+    await enqueuePhotoWrite(async () => {
+      await callOperation(
+        uid,
+        'createPhoto',
+        { photoId, imageBase64: image.toString('base64') },
+        now,
+      );
+      const review = { decision, rejectReason: REJECT_REASONS.photo, now };
+      await decideReview('decidePhoto', { photoId }, review);
+    });
     return photoId;
   }
 
@@ -95,31 +119,29 @@ export function createMemberFactory(backend) {
   }
 
   async function registerMember(member) {
-    const { email, eligibility, gender, birthDate, nickname, prefecture, language } = member;
-    const { uid } = await auth.createUser({ email, password: TEST_PASSWORD, emailVerified: true });
+    const { uid, eligibility, gender, birthDate, nickname, prefecture, language } = member;
     const details = { eligibility, gender, birthDate, nickname, prefecture, language };
     const consent = { acceptsChildren: true, hasAcceptedTerms: true, livesWithChildren: null };
     await callOperation(uid, 'createMember', { ...details, ...consent }, member.now);
-    return uid;
   }
 
   async function completeOnboarding({ uid, visibility, onboardingStep, now }) {
-    for (const step of ONBOARDING_STEPS.slice(0, ONBOARDING_STEPS.indexOf(onboardingStep))) {
-      if (step === 'profile')
-        await callOperation(uid, 'updatePrivacySettings', { visibility }, now);
-      await callOperation(uid, 'completeOnboardingStep', { step }, now);
+    const completedSteps = ONBOARDING_STEPS.slice(0, ONBOARDING_STEPS.indexOf(onboardingStep));
+    if (completedSteps.includes('profile')) {
+      await callOperation(uid, 'updatePrivacySettings', { visibility }, now);
+    }
+    if (completedSteps.length > 0) {
+      await callOperation(uid, 'completeOnboardingStep', { step: completedSteps.at(-1) }, now);
     }
   }
 
   async function createMember(options = {}) {
     const member = applyDefaults(options);
-    const uid = await registerMember(member);
-    Object.assign(member, { uid, password: TEST_PASSWORD, photoIds: [] });
+    if (member.role === 'moderator') return createModerator(member.email);
 
-    if (member.role === 'moderator') {
-      await changeModeratorRole(createContext(), { memberId: uid, isModerator: true });
-      return member;
-    }
+    Object.assign(member, await createAuthUser(member.email), { photoIds: [] });
+    const { uid } = member;
+    await registerMember(member);
 
     // Written before onboarding ends, so the search index is built without waiting for a trigger.
     await firestore.doc(`profiles/${uid}`).update({ intro: '', ...member.profile });

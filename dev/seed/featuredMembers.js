@@ -112,5 +112,5 @@ export const FEATURED_MEMBERS = {
     plan: 'm1',
     profile: { intro: 'Busy at work, free on weekends.', childrenCount: 1 },
   },
-  moderator: { email: TEST_LOGINS.moderator.email, nickname: 'Moderator', role: 'moderator' },
+  moderator: { email: TEST_LOGINS.moderator.email, role: 'moderator' },
 };

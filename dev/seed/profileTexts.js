@@ -6,12 +6,12 @@ export const NICKNAMES = {
     ゆかり 真由 さとみ Hana 千尋 なつき 恵 Emi あすか 美穂 りえ Naomi 沙織 ともこ 彩 Yui
     かなこ 菜々子 まい Erika 陽子 しおり 瞳 Risa みさき 由紀 はるか Sara 奈緒 めぐみ 香織 Anna
     あゆみ 理沙 ちえ Maya 麻衣子 のぞみ 咲 Rina けいこ 友美 ひろみ Karen 詩乃 まどか 優子 Noa
-    さやか 真紀 いずみ Marie 遥 ふみ 直美 Kei みどり`),
+    さやか 真紀 いずみ Marie 遥 ふみ 直美 Kei みどり れいこ 春菜`),
   male: splitWords(`
     たかし 健太 ゆうじ Daiki 誠 こうへい 大輔 Leo なおき 亮 しんご Kai 和也 まさと 修平 Hiro
     りょうた 隆 ひでき Tomo 直人 けいすけ 悟 Jun だいすけ 浩二 そうた Ray 雄一 あつし 徹 Yuto
     しゅん 哲也 まこと Dan 圭介 ひろゆき 学 Akira ゆうすけ 達也 こうじ Sam 洋平 さとし 剛 Nao
-    けんいち 智也 おさむ Joe 慎一`),
+    けんいち 智也 おさむ Joe 慎一 たくみ 拓郎`),
 };
 
 export const PREFECTURE_POOL = splitWords(`

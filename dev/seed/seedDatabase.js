@@ -55,7 +55,8 @@ export function seedDatabase(backend, { onProgress = () => {} } = {}) {
     onProgress(`Seeded ${Object.keys(featured).length + women.length + men.length} members`);
 
     const seed = { backend, factory, featured, women, men };
-    await Promise.all([seedRelationships(seed), seedModeration(seed)]);
+    await seedRelationships(seed);
+    await seedModeration(seed);
     await pinCommunities(backend, [featured.aoi, featured.kenji]);
     onProgress('Seeded likes, chats and the moderation queues');
   });

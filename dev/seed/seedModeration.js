@@ -13,13 +13,13 @@ const PROPOSALS = [
   {
     name: 'Bilingual households',
     category: 'children',
-    cover: { art: 'rainbow', gradientIndex: 3 },
+    cover: { art: 'speech-balloon', gradientIndex: 3 },
     description: 'For people who run a home in two languages, often within the same sentence.',
   },
   {
     name: '学び直し中',
     category: 'values',
-    cover: { art: 'books', gradientIndex: 3 },
+    cover: { art: 'open-book', gradientIndex: 3 },
     description: '資格や語学など、いくつになっても新しいことを学びたい人へ。',
   },
 ];

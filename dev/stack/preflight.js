@@ -22,7 +22,7 @@ export async function assertPortsAvailable(portsByName, bindAddress) {
     const server = createServer().listen(port, bindAddress);
     await once(server, 'listening').catch((error) => {
       throw new Error(
-        `Port ${port} (${name}) is not available (${error.code}): free it, or set HIDAMARI_PORT_OFFSET=100.`,
+        `Port ${port} (${name}) is not available (${error.code}): free it, or shift all ports with HIDAMARI_PORT_OFFSET.`,
       );
     });
     await once(server.close(), 'close');

@@ -4,7 +4,7 @@ import { PROJECT_ID } from '../settings.js';
 import { startProcess } from './childProcesses.js';
 import { createLogDirectory, REPOSITORY_ROOT } from './paths.js';
 
-const EMULATOR_NAMES = ['auth', 'firestore', 'functions', 'hub', 'eventarc', 'tasks'];
+const EMULATOR_NAMES = ['auth', 'firestore', 'functions', 'hub', 'logging', 'eventarc', 'tasks'];
 
 /** The CLI takes ports only from its config file, which must sit in the repository root. */
 async function writeEmulatorConfig(ports, bindAddress) {
