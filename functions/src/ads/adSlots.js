@@ -61,14 +61,15 @@ async function readAdSlot(reference, transaction) {
  * Creates an active slot and returns its id. Phones cache the image by its key, so a slot is never
  * edited: an existing `slotId` is left as it is.
  */
-export async function createAdSlot({ firestore, mediaStore }, { imageBuffer, ...input }) {
+export async function createAdSlot(context, { imageBuffer, ...input }) {
+  const { firestore } = context;
   const { slotId, ...fields } = parseInput(adSlotSchema, input);
   const documentReference = getAdSlotReference(firestore, slotId);
   if ((await documentReference.get()).exists) return slotId;
 
   const image = await normalizeImage(imageBuffer);
   const imageKey = `ads/${slotId}`;
-  await storeFiles(mediaStore, {
+  await storeFiles(context, {
     buffersByKey: { [imageKey]: image.imageBuffer },
     documentReference,
     createDocument: () =>

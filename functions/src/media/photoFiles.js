@@ -15,8 +15,10 @@ export async function buildPhotoImage(mediaStore, { storageKey, thumbhash }) {
   return { key: storageKey, url, thumbnailUrl, thumbhash };
 }
 
+export function listPhotoKeys(storageKey) {
+  return [storageKey, createThumbnailKey(storageKey)];
+}
+
 export async function removePhotoFiles(mediaStore, storageKey) {
-  await Promise.all(
-    [storageKey, createThumbnailKey(storageKey)].map((key) => mediaStore.remove(key)),
-  );
+  await Promise.all(listPhotoKeys(storageKey).map((key) => mediaStore.remove(key)));
 }

@@ -1,6 +1,7 @@
 import * as logger from 'firebase-functions/logger';
 
 import { OperationError } from '../../domain/errors.js';
+import { runWithFileCleanup } from './fileCleanup.js';
 
 async function uploadFiles(mediaStore, buffersByKey) {
   // Waits for every upload, so that none can finish after the clean-up.
@@ -17,16 +18,12 @@ async function uploadFiles(mediaStore, buffersByKey) {
  * Uploads the files, then calls `createDocument`, which writes `documentReference`. If either
  * fails, the files are removed, unless a simultaneous retry has created that document.
  */
-export async function storeFiles(mediaStore, { buffersByKey, documentReference, createDocument }) {
-  try {
-    await uploadFiles(mediaStore, buffersByKey);
-    return await createDocument();
-  } catch (error) {
-    if (!(await documentReference.get()).exists) {
-      await Promise.all(Object.keys(buffersByKey).map((key) => mediaStore.remove(key)));
-    }
-    throw error;
-  }
+export function storeFiles(context, { buffersByKey, documentReference, createDocument }) {
+  const keys = Object.keys(buffersByKey);
+  return runWithFileCleanup(context, { keys, documentReference }, async () => {
+    await uploadFiles(context.mediaStore, buffersByKey);
+    return createDocument();
+  });
 }
 
 /** Returns the document that an earlier attempt of the same upload created, or null. */

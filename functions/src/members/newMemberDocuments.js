@@ -23,6 +23,7 @@ export function buildNewMemberDocuments(memberId, registration, now) {
       visibility: null,
       childDetailsAudience: 'verified',
       onboardingStep: 'photos',
+      photoIds: [],
       communityIds: [],
       pinnedCommunityIds: [],
       termsAcceptedAt: now,

@@ -16,10 +16,16 @@ export function listAdmittingVisibilities(viewer, { hasLikedViewer = false } = {
   ];
 }
 
-/** Matches the blocks, in either direction, between `viewerId` and at most 30 `memberIds`. */
-function createBlocksQuery(firestore, viewerId, memberIds) {
-  const pairIds = memberIds.map((memberId) => createPairId(viewerId, memberId));
-  return firestore.collection('blocks').where('pairId', 'in', pairIds);
+// A query costs one read when there is no block. A transaction reads by id, to lock no range.
+async function readBlocks({ firestore, caller }, memberIds, transaction) {
+  const blocks = firestore.collection('blocks');
+  if (transaction) {
+    const blockIds = memberIds.flatMap((id) => [`${caller.uid}_${id}`, `${id}_${caller.uid}`]);
+    const snapshots = await transaction.getAll(...blockIds.map((id) => blocks.doc(id)));
+    return snapshots.filter(({ exists }) => exists);
+  }
+  const pairIds = memberIds.map((memberId) => createPairId(caller.uid, memberId));
+  return (await blocks.where('pairId', 'in', pairIds).get()).docs;
 }
 
 /**
@@ -27,11 +33,8 @@ function createBlocksQuery(firestore, viewerId, memberIds) {
  * `hasLikedViewer` states that each member has liked or matched the caller, which admits
  * private members. With `transaction`, a block made at the same time cannot be missed.
  */
-export async function filterVisibleMembers(
-  { firestore, caller },
-  entries,
-  { hasLikedViewer, transaction } = {},
-) {
+export async function filterVisibleMembers(context, entries, { hasLikedViewer, transaction } = {}) {
+  const { caller } = context;
   const visibilities = listAdmittingVisibilities(caller.user, { hasLikedViewer });
   const admittedEntries = entries.filter(
     ({ memberId, visibility }) => memberId === caller.uid || visibilities.includes(visibility),
@@ -39,9 +42,8 @@ export async function filterVisibleMembers(
   if (admittedEntries.length === 0) return [];
 
   const memberIds = admittedEntries.map(({ memberId }) => memberId);
-  const blocksQuery = createBlocksQuery(firestore, caller.uid, memberIds);
-  const blocks = await (transaction ? transaction.get(blocksQuery) : blocksQuery.get());
-  const blockedPairIds = new Set(blocks.docs.map((block) => block.get('pairId')));
+  const blocks = await readBlocks(context, memberIds, transaction);
+  const blockedPairIds = new Set(blocks.map((block) => block.get('pairId')));
   return admittedEntries.filter(
     ({ memberId }) => !blockedPairIds.has(createPairId(caller.uid, memberId)),
   );

@@ -1,15 +1,12 @@
 import { OperationError } from '../../domain/errors.js';
 import { MAX_PHOTO_COUNT } from '../../domain/limits.js';
 import { normalizeBase64Image } from '../media/normalizeImage.js';
-import {
-  createPhotoStorageKey,
-  createThumbnailKey,
-  removePhotoFiles,
-} from '../media/photoFiles.js';
+import { createPhotoStorageKey, createThumbnailKey } from '../media/photoFiles.js';
 import { readEarlierUpload, storeFiles } from '../media/storeFiles.js';
-import { writeMemberSearchIndex } from '../members/memberSearchIndex.js';
+import { writeUserChanges } from '../members/memberSearchIndex.js';
 import { runCallerTransaction } from '../members/runCallerTransaction.js';
 import { buildOwnPhoto } from './listOwnPhotos.js';
+import { runWithPhotoCleanup } from './runWithPhotoCleanup.js';
 
 function assertPhotoCount(photoCount) {
   if (photoCount <= MAX_PHOTO_COUNT) return;
@@ -40,10 +37,10 @@ function createPhotoDocument(context, { photoId, replacedPhotoId, storageKey, th
       createdAt: now,
     };
     transaction.create(firestore.doc(`photos/${photoId}`), photo);
-    if (replacedPhoto) {
-      transaction.delete(firestore.doc(`photos/${replacedPhotoId}`));
-      writeMemberSearchIndex(firestore, transaction, { ...sources, photos: otherPhotos });
-    }
+    if (replacedPhoto) transaction.delete(firestore.doc(`photos/${replacedPhotoId}`));
+    // The index entry has approved photos only, so the pending one is not among its sources.
+    const photoIds = [...otherPhotos.map(({ id }) => id), photoId];
+    writeUserChanges(firestore, transaction, { ...sources, photos: otherPhotos }, { photoIds });
     return photo;
   });
 }
@@ -51,7 +48,7 @@ function createPhotoDocument(context, { photoId, replacedPhotoId, storageKey, th
 async function storePhoto(context, documentReference, { photoId, imageBase64, replacedPhotoId }) {
   const { imageBuffer, thumbnailBuffer, thumbhash } = await normalizeBase64Image(imageBase64);
   const storageKey = createPhotoStorageKey(context.caller.uid, photoId);
-  return storeFiles(context.mediaStore, {
+  return storeFiles(context, {
     buffersByKey: { [storageKey]: imageBuffer, [createThumbnailKey(storageKey)]: thumbnailBuffer },
     documentReference,
     createDocument: () =>
@@ -64,12 +61,11 @@ export async function createPhoto(context, input) {
   const { firestore, mediaStore, caller } = context;
   const { photoId, replacedPhotoId } = input;
   const reference = firestore.doc(`photos/${photoId}`);
-  const photo =
-    (await readEarlierUpload(caller, reference)) ?? (await storePhoto(context, reference, input));
+  const storeOnce = async () =>
+    (await readEarlierUpload(caller, reference)) ?? storePhoto(context, reference, input);
 
-  // Also on a retry, in case the earlier attempt stopped between the commit and this removal.
-  if (replacedPhotoId && !(await firestore.doc(`photos/${replacedPhotoId}`).get()).exists) {
-    await removePhotoFiles(mediaStore, createPhotoStorageKey(caller.uid, replacedPhotoId));
-  }
+  const photo = await (replacedPhotoId
+    ? runWithPhotoCleanup(context, replacedPhotoId, storeOnce)
+    : storeOnce());
   return buildOwnPhoto(mediaStore, { ...photo, id: photoId });
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { setUpTestServer } from '../../../test/support/server/createTestServer.js';
 import { createJpegBase64 } from '../../../test/support/server/testImages.js';
+import { runMaintenance } from '../maintenance/runMaintenance.js';
 
 jest.mock('firebase-functions/logger');
 
@@ -76,6 +77,14 @@ describe('createPhoto', () => {
     ]);
     expect(await listPhotoIds(member)).toHaveLength(6);
     await expectFilesToMatchDocuments();
+  });
+
+  test('stores the simultaneous uploads of 12 members', async () => {
+    const members = await Promise.all(Array.from({ length: 12 }, () => createMemberWithPhotos(0)));
+
+    await Promise.all(members.map((member) => uploadPhoto(member)));
+
+    expect(await server.readCollection('photos')).toHaveLength(12);
   });
 
   test('keeps the other photos when the file is not an image', async () => {
@@ -170,14 +179,17 @@ describe('deletePhoto', () => {
     await expectFilesToMatchDocuments();
   });
 
-  test('removes the files on a retry after the store failed', async () => {
+  test('leaves the files to maintenance when the store fails', async () => {
     const member = await createMemberWithPhotos(2);
     const input = { photoId: member.photoIds[0] };
     jest.spyOn(server.mediaStore, 'remove').mockRejectedValueOnce(new Error('store is offline'));
     await expect(server.callOperation(member, 'deletePhoto', input)).rejects.toThrow('offline');
+    const [{ createdAt }] = await server.readCollection('fileCleanups');
+    server.setNow(createdAt.toMillis() + 16 * 60 * 1000);
 
-    await server.callOperation(member, 'deletePhoto', input);
+    await runMaintenance(server.createContext());
 
     await expectFilesToMatchDocuments();
+    expect(await server.readCollection('fileCleanups')).toEqual([]);
   });
 });

@@ -44,7 +44,7 @@ function createSubmissionDocument(context, reference, fields) {
 }
 
 export async function submitIdDocuments(context, input) {
-  const { firestore, mediaStore, caller } = context;
+  const { firestore, caller } = context;
   const { submissionId, documentType, documentBase64, selfieBase64 } = input;
   const documentReference = firestore.doc(`idSubmissions/${submissionId}`);
   if (await readEarlierUpload(caller, documentReference)) return;
@@ -54,7 +54,7 @@ export async function submitIdDocuments(context, input) {
   const selfieImage = await normalizeBase64Image(selfieBase64);
   const docKey = `id/${caller.uid}/${submissionId}-document`;
   const selfieKey = `id/${caller.uid}/${submissionId}-selfie`;
-  await storeFiles(mediaStore, {
+  await storeFiles(context, {
     buffersByKey: { [docKey]: documentImage.imageBuffer, [selfieKey]: selfieImage.imageBuffer },
     documentReference,
     createDocument: () =>

@@ -51,6 +51,10 @@ export async function createTestMember(context, overrides = {}) {
   const { profile, settings, photoReviews = ['approved'], ...userFields } = overrides;
   const { uid, email } = createTestIdentity();
   const documents = buildNewMemberDocuments(uid, { ...TEST_REGISTRATION, ...userFields }, now);
+  const photos = await Promise.all(
+    photoReviews.map((review, order) => createTestPhoto(context, uid, review, order)),
+  );
+  const photoIds = photos.map(({ id }) => id);
   const sources = {
     memberId: uid,
     user: {
@@ -58,12 +62,11 @@ export async function createTestMember(context, overrides = {}) {
       idStatus: 'approved',
       visibility: 'all',
       onboardingStep: 'done',
+      photoIds,
       ...userFields,
     },
     profile: { ...documents.profile, ...profile },
-    photos: await Promise.all(
-      photoReviews.map((review, order) => createTestPhoto(context, uid, review, order)),
-    ),
+    photos,
   };
 
   const batch = firestore
@@ -71,11 +74,11 @@ export async function createTestMember(context, overrides = {}) {
     .set(firestore.doc(`users/${uid}`), sources.user)
     .set(firestore.doc(`profiles/${uid}`), sources.profile)
     .set(firestore.doc(`settings/${uid}`), { ...documents.settings, ...settings });
-  sources.photos.forEach(({ id, ...photo }) => batch.set(firestore.doc(`photos/${id}`), photo));
+  photos.forEach(({ id, ...photo }) => batch.set(firestore.doc(`photos/${id}`), photo));
   writeMemberSearchIndex(firestore, batch, sources);
   await Promise.all([batch.commit(), auth.createUser({ uid, email })]);
 
   const claims = sources.user.role === 'moderator' ? { role: 'moderator' } : {};
   if (claims.role) await auth.setCustomUserClaims(uid, claims);
-  return { uid, email, claims, photoIds: sources.photos.map(({ id }) => id) };
+  return { uid, email, claims, photoIds };
 }
