@@ -34,6 +34,7 @@ export function createFakeDeviceModules({ fakeState, fakeServicesClient, overrid
     }),
     getFileSize: async (uri) => fileSizesByUri.get(uri) ?? (await readBytes(uri)).length,
     encodeJpeg: readAsBase64,
+    deleteFile: () => {},
     async openSettings() {
       openSettingsCount += 1;
     },

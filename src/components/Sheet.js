@@ -41,7 +41,16 @@ function useAndroidBackButton(isEnabled, onPress) {
  * `footer` stay fixed while the content scrolls. Children render in a portal at the navigation
  * root, so they cannot read a context that a screen provides.
  */
-export function Sheet({ isOpen, onClose, title, header, footer, isTall = false, children }) {
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  header,
+  footer,
+  isTall = false,
+  isContentDraggable = true,
+  children,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -91,6 +100,7 @@ export function Sheet({ isOpen, onClose, title, header, footer, isTall = false, 
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       activeOffsetY={DRAG_THRESHOLDS}
       failOffsetX={DRAG_THRESHOLDS}
+      enableContentPanningGesture={isContentDraggable}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}

@@ -36,6 +36,7 @@ export * from './SelectField.js';
 export * from './Sheet.js';
 export * from './Skeleton.js';
 export * from './StateView.js';
+export * from './SubmitFooter.js';
 export * from './Tag.js';
 export * from './TextField.js';
 export * from './Touchable.js';

@@ -1,17 +1,15 @@
 import { createContext, useCallback, useContext, useMemo } from 'react';
 import { signOutUser } from '../api/session.js';
-import { subscribeToDocument } from '../api/snapshots.js';
-import { useLiveQuery } from '../hooks/useLiveQuery.js';
-import { queryKeys } from '../storage/queryKeys.js';
 import { useApiClient } from './ServicesContext.js';
 import { useAuthScope } from './useAuthScope.js';
+import { useMemberDocument } from './useMemberDocument.js';
 
 const SessionContext = createContext(null);
 
-function getSessionStatus(scope, member) {
+function getSessionStatus(scope, member, isUnreachable) {
   if (!scope) return 'starting';
   if (!scope.authUser) return 'signedOut';
-  if (member === undefined) return 'loadingMember';
+  if (member === undefined) return isUnreachable ? 'memberUnreachable' : 'loadingMember';
   if (member === null) return 'unregistered';
   if (member.status !== 'active') return member.status;
   if (member.role === 'moderator') return 'moderator';
@@ -21,32 +19,27 @@ function getSessionStatus(scope, member) {
 export function SessionProvider({ children }) {
   const apiClient = useApiClient();
   const scope = useAuthScope();
-  const memberId = scope?.authUser?.uid ?? null;
-  const { data: member } = useLiveQuery({
-    queryKey: queryKeys.ownDocument('users', memberId),
-    subscribe: (onData, onError) =>
-      subscribeToDocument(apiClient, `users/${memberId}`, onData, onError),
-    isEnabled: memberId !== null,
-  });
+  const { member, isUnreachable, reloadMember } = useMemberDocument(scope?.authUser?.uid ?? null);
   const signOut = useCallback(() => signOutUser(apiClient), [apiClient]);
 
   const session = useMemo(
     () => ({
-      status: getSessionStatus(scope, member),
+      status: getSessionStatus(scope, member, isUnreachable),
       authUser: scope?.authUser,
       member,
       memberStorage: scope?.memberStorage,
       signUpStorage: scope?.signUpStorage,
+      reloadMember,
       signOut,
     }),
-    [scope, member, signOut],
+    [scope, member, isUnreachable, reloadMember, signOut],
   );
   return <SessionContext value={session}>{children}</SessionContext>;
 }
 
 /**
- * `status` is starting, signedOut, loadingMember, unregistered (an Auth user without a users
- * document), onboarding, member, moderator, suspended, removed or deleting.
+ * `status` is starting, signedOut, loadingMember, memberUnreachable, unregistered (an Auth user
+ * without a users document), onboarding, member, moderator, suspended, removed or deleting.
  */
 export function useSession() {
   return useContext(SessionContext);

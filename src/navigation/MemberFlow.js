@@ -1,4 +1,6 @@
 import { StartupProvider } from '../context/StartupContext.js';
+import { ChangeEmailScreen } from '../features/auth/ChangeEmailScreen.js';
+import { ChangePasswordScreen } from '../features/auth/ChangePasswordScreen.js';
 import { ChatScreen } from '../features/chat/ChatScreen.js';
 import { ClosedChatsScreen } from '../features/chat/ClosedChatsScreen.js';
 import { CommunityDetailScreen } from '../features/communities/CommunityDetailScreen.js';
@@ -14,8 +16,6 @@ import { ProfileDetailScreen } from '../features/profile/ProfileDetailScreen.js'
 import { ProfileEditScreen } from '../features/profile/ProfileEditScreen.js';
 import { BlockedMembersScreen } from '../features/safety/BlockedMembersScreen.js';
 import { SafetyGuideScreen } from '../features/safety/SafetyGuideScreen.js';
-import { ChangeEmailScreen } from '../features/settings/ChangeEmailScreen.js';
-import { ChangePasswordScreen } from '../features/settings/ChangePasswordScreen.js';
 import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen.js';
 import { LicencesScreen } from '../features/settings/LicencesScreen.js';
 import { SettingsScreen } from '../features/settings/SettingsScreen.js';

@@ -5,6 +5,8 @@ import { useSession } from '../context/SessionContext.js';
 import { ToastProvider } from '../context/ToastContext.js';
 import { useAutomaticSignOut } from '../features/auth/hooks/useAutomaticSignOut.js';
 import { LaunchScreen } from '../features/auth/LaunchScreen.js';
+import { MemberUnreachableScreen } from '../features/auth/MemberUnreachableScreen.js';
+import { useSignUpDraftRemoval } from '../features/onboarding/hooks/useSignUpDraftRemoval.js';
 import { ThemeProvider } from '../theme/index.js';
 import { DeletingFlow } from './DeletingFlow.js';
 import { MemberFlow } from './MemberFlow.js';
@@ -17,6 +19,7 @@ import { SuspendedFlow } from './SuspendedFlow.js';
 const FLOW_BY_STATUS = {
   starting: LaunchScreen,
   loadingMember: LaunchScreen,
+  memberUnreachable: MemberUnreachableScreen,
   signedOut: SignUpFlow,
   unregistered: SignUpFlow,
   onboarding: OnboardingFlow,
@@ -39,6 +42,7 @@ function useDisplayedStatus() {
 
 function CurrentFlow({ status }) {
   useAutomaticSignOut();
+  useSignUpDraftRemoval();
   const Flow = FLOW_BY_STATUS[status];
   return <Flow />;
 }

@@ -16,6 +16,10 @@ async function getFileSize(uri) {
   return new File(uri).size;
 }
 
+function deleteFile(uri) {
+  new File(uri).delete();
+}
+
 function subscribeToConnectivity(listener) {
   // isConnected is null until the first check, which counts as online.
   return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
@@ -25,6 +29,7 @@ export const nativeDeviceModules = {
   CameraView,
   DateTimePicker,
   PagerView,
+  deleteFile,
   encodeJpeg,
   getFileSize,
   openSettings,

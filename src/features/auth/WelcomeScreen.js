@@ -1,5 +1,63 @@
-import { Screen, ScreenHeader } from '../../components/index.js';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText, Button, Logo, Screen, Tag } from '../../components/index.js';
+import { spacing, useTheme } from '../../theme/index.js';
+import { WelcomeArt } from './components/WelcomeArt.js';
 
-export function WelcomeScreen() {
-  return <Screen header={<ScreenHeader title="Welcome" />} />;
+export function WelcomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Screen
+      isFullBleed
+      contentStyle={[styles.content, { paddingTop: insets.top + spacing.md }]}
+      footer={
+        <>
+          <Button label={t('auth.signUp')} onPress={() => navigation.navigate('Eligibility')} />
+          <Button
+            variant="text"
+            label={t('auth.signIn.title')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        </>
+      }
+    >
+      <LinearGradient
+        colors={[colors.heroStart, colors.heroEnd, colors.background]}
+        style={styles.gradient}
+      />
+      <View style={styles.brand}>
+        <Logo size={36} />
+        <AppText variant="heading" style={styles.appName}>
+          {t('common.appName')}
+        </AppText>
+      </View>
+      <WelcomeArt />
+      <View style={styles.pitch}>
+        <AppText variant="title" role="heading" isCentered>
+          {t('auth.welcome.title')}
+        </AppText>
+        <AppText color="textMuted" isCentered>
+          {t('auth.welcome.eligibility')}
+        </AppText>
+        <View style={styles.tags}>
+          <Tag icon="shield-checkmark" label={t('auth.welcome.idChecked')} />
+          <Tag icon="heart" label={t('auth.welcome.freeForWomen')} />
+          <Tag label={t('auth.welcome.adultsOnly')} />
+        </View>
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'space-evenly', paddingBottom: spacing.md },
+  gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: '72%' },
+  brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 10 },
+  appName: { fontSize: 24, lineHeight: 32 },
+  pitch: { gap: spacing.md },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
+});

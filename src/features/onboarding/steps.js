@@ -8,6 +8,9 @@ export const SIGN_UP_STEPS = [
   'verification',
 ];
 
+/** The routes that precede the users document, in order. */
+export const REGISTRATION_ROUTE_NAMES = ['Eligibility', 'BasicInfo', 'Account'];
+
 /** The routes of OnboardingFlow, in order. Basic info is there so that Back leads to it. */
 export const ROUTE_NAME_BY_STEP = {
   basicInfo: 'OnboardingBasicInfo',

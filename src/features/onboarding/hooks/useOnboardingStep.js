@@ -15,6 +15,6 @@ export function useOnboardingStep(step) {
 
   return {
     completeStep: () => mutation.mutate({ step }, { onSuccess: openNextStep }),
-    isCompleting: mutation.isPending || (mutation.isSuccess && !nextStep),
+    isCompleting: mutation.isPending,
   };
 }

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { isTransientError } from '../api/errorCodes.js';
+import { useErrorMessage } from '../hooks/useErrorMessage.js';
+import { useIsOnline } from '../hooks/useIsOnline.js';
+import { spacing } from '../theme/index.js';
+import { Button } from './Button.js';
+import { Notice } from './Notice.js';
+
+/** A form's submit button under its last `error`. It reads Retry when repeating can succeed. */
+export function SubmitFooter({ label, error, isBusy, onSubmit }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const getErrorMessage = useErrorMessage();
+  return (
+    <>
+      {error && (
+        <Notice
+          tone="danger"
+          icon="alert-circle"
+          message={getErrorMessage(error)}
+          style={styles.notice}
+        />
+      )}
+      <Button
+        label={error && isTransientError(error) ? t('common.retry') : label}
+        isBusy={isBusy}
+        isDisabled={!isOnline}
+        onPress={onSubmit}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginBottom: spacing.sm },
+});
