@@ -114,6 +114,7 @@ describe('deleting an account', () => {
       count: 1050,
       bodyPrefix: TEXT,
     });
+    expect((await findMemberTraces(member)).length).toBeGreaterThan(1050);
     await deleteAccount(member);
 
     expect(await findMemberTraces(member)).toEqual([]);
