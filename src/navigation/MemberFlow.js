@@ -3,12 +3,15 @@ import { ChangeEmailScreen } from '../features/auth/ChangeEmailScreen.js';
 import { ChangePasswordScreen } from '../features/auth/ChangePasswordScreen.js';
 import { ChatScreen } from '../features/chat/ChatScreen.js';
 import { ClosedChatsScreen } from '../features/chat/ClosedChatsScreen.js';
+import { SendQueueProvider } from '../features/chat/SendQueueContext.js';
 import { CommunityDetailScreen } from '../features/communities/CommunityDetailScreen.js';
 import { CommunityProposalScreen } from '../features/communities/CommunityProposalScreen.js';
 import { OwnProposalsScreen } from '../features/communities/OwnProposalsScreen.js';
 import { LegalScreen } from '../features/legal/LegalScreen.js';
 import { LikeProvider } from '../features/likes/LikeContext.js';
+import { PurchaseRecovery } from '../features/membership/components/PurchaseRecovery.js';
 import { MembershipScreen } from '../features/membership/MembershipScreen.js';
+import { PushReceiver } from '../features/notifications/components/PushReceiver.js';
 import { PhotosScreen } from '../features/photos/PhotosScreen.js';
 import { BasicInfoEditScreen } from '../features/profile/BasicInfoEditScreen.js';
 import { FreeTimeScreen } from '../features/profile/FreeTimeScreen.js';
@@ -52,7 +55,11 @@ const SCREENS = {
 function MemberProviders({ children }) {
   return (
     <StartupProvider>
-      <LikeProvider>{children}</LikeProvider>
+      <LikeProvider>
+        <SendQueueProvider>{children}</SendQueueProvider>
+      </LikeProvider>
+      <PurchaseRecovery />
+      <PushReceiver />
     </StartupProvider>
   );
 }

@@ -1,6 +1,7 @@
 import { ChatScreen } from '../features/chat/ChatScreen.js';
 import { ChatsScreen } from '../features/chat/ChatsScreen.js';
 import { ClosedChatsScreen } from '../features/chat/ClosedChatsScreen.js';
+import { SendQueueProvider } from '../features/chat/SendQueueContext.js';
 import { LegalScreen } from '../features/legal/LegalScreen.js';
 import { SuspendedScreen } from '../features/safety/SuspendedScreen.js';
 import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen.js';
@@ -16,5 +17,5 @@ const SCREENS = {
 };
 
 export function SuspendedFlow() {
-  return <FlowNavigator screens={SCREENS} />;
+  return <FlowNavigator screens={SCREENS} Providers={SendQueueProvider} />;
 }

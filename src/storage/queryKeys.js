@@ -22,9 +22,9 @@ export const queryKeys = {
   ownProposals: ['ownProposals'],
 
   chats: ['chats'],
-  chatLists: ['chats', 'lists'],
   chatList: (listName) => ['chats', 'lists', listName],
   chatSummary: (partnerId) => ['chats', 'summary', partnerId],
+  chatPartners: ['chatPartner'],
   chatPartner: (partnerId) => ['chatPartner', partnerId],
   messages: (matchId) => ['messages', matchId],
 

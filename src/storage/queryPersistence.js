@@ -10,6 +10,8 @@ const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 const CAPPED_ROOT_KEYS = ['memberLists', 'memberProfile', 'messages'];
 const MAX_CAPPED_QUERY_COUNT = 30;
 const MAX_PAGE_COUNT = 2;
+const LIVE_LIST_ROOT_KEYS = ['chats', 'messages'];
+const MAX_LIVE_LIST_LENGTH = 30;
 
 const PersistedClientSchema = v.object({
   buster: v.string(),
@@ -30,14 +32,19 @@ function shouldDehydrateQuery({ queryKey, state }) {
   return state.data !== undefined && queryKey[0] !== 'moderation';
 }
 
+function compactQueryData({ queryKey, state: { data } }) {
+  if (LIVE_LIST_ROOT_KEYS.includes(queryKey[0]) && Array.isArray(data)) {
+    return data.slice(0, MAX_LIVE_LIST_LENGTH);
+  }
+  if (!data?.pages) return data;
+  return {
+    pages: data.pages.slice(0, MAX_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
+  };
+}
+
 function compactQuery(query) {
-  const { data } = query.state;
-  const compactData = data?.pages
-    ? {
-        pages: data.pages.slice(0, MAX_PAGE_COUNT),
-        pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
-      }
-    : data;
+  const compactData = compactQueryData(query);
   // Data whose last refetch failed is still the best offline copy.
   return { ...query, state: { ...query.state, data: compactData, status: 'success', error: null } };
 }
