@@ -33,7 +33,7 @@
           <datalist id="emails"></datalist>
           <label>Reply (optional) <input name="body" autocomplete="off" /></label>
           <div class="buttons">
-            <button value="sendReply">Reply in the latest chat</button>
+            <button value="sendReply">Reply in latest chat</button>
             <button value="returnLike">Return the latest like</button>
             <button value="approvePending">Approve photos and ID</button>
             <button value="expirePlan">Expire the plan</button>
