@@ -91,7 +91,7 @@ function createSeedMember(gender, nickname, index) {
   const introParts = [
     selectCyclically(OPENINGS[language][situation], textIndex + Math.floor(index / 5)),
     interest[language],
-    selectCyclically(CLOSINGS[language], getInteger(0, 27)),
+    selectCyclically(CLOSINGS[language], Math.floor(index / 4) + (gender === 'male' ? 1 : 0)),
   ];
 
   return {
