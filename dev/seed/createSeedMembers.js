@@ -91,7 +91,7 @@ function createSeedMember(gender, nickname, index) {
   const introParts = [
     selectCyclically(OPENINGS[language][situation], textIndex + Math.floor(index / 5)),
     interest[language],
-    selectCyclically(CLOSINGS[language], Math.floor(index / 4) + (gender === 'male' ? 1 : 0)),
+    selectCyclically(CLOSINGS[language], index + Math.floor(index / 4) * 2 + Math.floor(index / 8)),
   ];
 
   return {
