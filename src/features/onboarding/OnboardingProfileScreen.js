@@ -2,9 +2,8 @@ import { VISIBILITIES } from '@hidamari/functions/domain/enums.js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
-import { Button } from '../../components/index.js';
+import { SubmitFooter } from '../../components/index.js';
 import { useMember } from '../../context/SessionContext.js';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useOperationMutation } from '../../hooks/useOperation.js';
 import { useStoredState } from '../../hooks/useStoredState.js';
 import { ProfileFields, ProfileFieldsSkeleton } from '../profile/components/ProfileFields.js';
@@ -31,7 +30,6 @@ function ProfileStepFrame(screenProps) {
 function ProfileStep({ profile }) {
   const { t } = useTranslation();
   const member = useMember();
-  const isOnline = useIsOnline();
   const form = useProfileForm(profile);
   const privacyUpdate = useOperationMutation('updatePrivacySettings');
   const { completeStep, isCompleting } = useOnboardingStep('profile');
@@ -55,11 +53,11 @@ function ProfileStep({ profile }) {
   return (
     <ProfileStepFrame
       footer={
-        <Button
+        <SubmitFooter
           label={t('common.continue')}
           isBusy={form.isSaving || privacyUpdate.isPending || isCompleting}
-          isDisabled={!isOnline}
-          onPress={handleContinue}
+          error={form.saveError}
+          onSubmit={handleContinue}
         />
       }
     >

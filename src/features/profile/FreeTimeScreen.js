@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
-  Button,
   Chip,
   ChipGroup,
   Notice,
@@ -11,9 +10,9 @@ import {
   ScreenHeader,
   Skeleton,
   SkeletonBlock,
+  SubmitFooter,
 } from '../../components/index.js';
 import { useToast } from '../../context/ToastContext.js';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { radii } from '../../theme/index.js';
 import { FreeTimeGrid } from './components/FreeTimeGrid.js';
 import { WithOwnProfile } from './components/WithOwnProfile.js';
@@ -33,7 +32,6 @@ const SLOTS_BY_PRESET = {
 function FreeTimeEditor({ header, savedSlots }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const isOnline = useIsOnline();
   const formatFreeTime = useFreeTimeLabel();
   const save = useSaveProfile();
   const [editedSlots, setEditedSlots] = useState(null);
@@ -60,11 +58,11 @@ function FreeTimeEditor({ header, savedSlots }) {
     <Screen
       header={header}
       footer={
-        <Button
+        <SubmitFooter
           label={t('common.save')}
           isBusy={save.isPending}
-          isDisabled={!isOnline}
-          onPress={() => save.mutate({ freeTimeSlots: slots }, { onSuccess: handleSaved })}
+          error={save.error}
+          onSubmit={() => save.mutate({ freeTimeSlots: slots }, { onSuccess: handleSaved })}
         />
       }
     >

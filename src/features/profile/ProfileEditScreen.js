@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton, Screen, ScreenHeader } from '../../components/index.js';
+import { IconButton, Screen, ScreenHeader, SubmitFooter } from '../../components/index.js';
 import { useConfirmation } from '../../context/ConfirmationContext.js';
 import { useMember } from '../../context/SessionContext.js';
 import { useToast } from '../../context/ToastContext.js';
@@ -52,11 +52,11 @@ function ProfileEditor({ profile }) {
     <Screen
       header={<ScreenHeader title={t('profile.edit.title')} trailing={previewButton} />}
       footer={
-        <Button
+        <SubmitFooter
           label={t('common.save')}
           isBusy={form.isSaving}
-          isDisabled={!isOnline}
-          onPress={() => form.submitForm(handleSaved)}
+          error={form.saveError}
+          onSubmit={() => form.submitForm(handleSaved)}
         />
       }
     >

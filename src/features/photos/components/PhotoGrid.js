@@ -5,7 +5,7 @@ const CELL_ASPECT_RATIO = 0.9;
 
 /** Lays out six slots: the main one over two rows and columns, two beside it and three below. */
 export function PhotoGrid({ renderSlot }) {
-  const renderCell = (style) => (slotIndex) => (
+  const renderCell = (slotIndex, style) => (
     <View key={slotIndex} style={style}>
       {renderSlot(slotIndex)}
     </View>
@@ -14,9 +14,13 @@ export function PhotoGrid({ renderSlot }) {
     <View style={styles.grid}>
       <View style={styles.row}>
         <View style={styles.mainCell}>{renderSlot(0)}</View>
-        <View style={styles.column}>{[1, 2].map(renderCell(styles.sideCell))}</View>
+        <View style={styles.column}>
+          {[1, 2].map((slotIndex) => renderCell(slotIndex, styles.sideCell))}
+        </View>
       </View>
-      <View style={styles.row}>{[3, 4, 5].map(renderCell(styles.bottomCell))}</View>
+      <View style={styles.row}>
+        {[3, 4, 5].map((slotIndex) => renderCell(slotIndex, styles.bottomCell))}
+      </View>
     </View>
   );
 }

@@ -2,8 +2,8 @@ import { MAX_PARENT_TEXT_LENGTH } from '@hidamari/functions/domain/limits.js';
 import { useTranslation } from 'react-i18next';
 import { Card, Notice, Skeleton, SkeletonBlock } from '../../../components/index.js';
 import { useMember } from '../../../context/SessionContext.js';
+import { useDiscardDialog } from '../../../hooks/useDiscardConfirmation.js';
 import { radii } from '../../../theme/index.js';
-import { useDiscardConfirmation } from '../hooks/useLeaveGuard.js';
 import { AboutSection } from './AboutSection.js';
 import { FamilySection } from './FamilySection.js';
 import { IntroSection } from './IntroSection.js';
@@ -22,7 +22,7 @@ export function ProfileFieldsSkeleton() {
 export function ProfileFields({ form }) {
   const { t } = useTranslation();
   const { eligibility } = useMember();
-  const confirmDiscard = useDiscardConfirmation();
+  const confirmDiscard = useDiscardDialog();
   const { control } = form;
 
   async function handleDiscard() {

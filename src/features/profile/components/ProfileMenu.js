@@ -1,17 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, IconButton, Notice } from '../../../components/index.js';
+import { ActionSheet, Notice } from '../../../components/index.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { ReportSheet } from '../../safety/components/ReportSheet.js';
 import { useBlockMember } from '../../safety/hooks/useBlockMember.js';
 
-/** The button and sheets that block or report `member`. */
-export function ProfileMenu({ member, onBlocked }) {
+/** The menu that blocks or reports `member`, and the report sheet that it leads to. */
+export function ProfileMenu({ member, isOpen, onClose, onBlocked }) {
   const { t } = useTranslation();
   const isOffline = !useIsOnline();
   const blockMember = useBlockMember();
-  const [openSheetName, setOpenSheetName] = useState(null);
-  const closeSheet = () => setOpenSheetName(null);
+  const [isReportOpen, setIsReportOpen] = useState(false);
+
+  async function handleBlock() {
+    if (await blockMember(member)) onBlocked();
+  }
 
   const actions = [
     {
@@ -19,9 +22,7 @@ export function ProfileMenu({ member, onBlocked }) {
       title: t('profile.detail.block'),
       subtitle: t('profile.detail.blockHint'),
       isDisabled: isOffline,
-      onPress: async () => {
-        if (await blockMember(member)) onBlocked();
-      },
+      onPress: handleBlock,
     },
     {
       icon: 'flag-outline',
@@ -29,30 +30,20 @@ export function ProfileMenu({ member, onBlocked }) {
       subtitle: t('profile.detail.reportHint'),
       isDestructive: true,
       isDisabled: isOffline,
-      onPress: () => setOpenSheetName('report'),
+      onPress: () => setIsReportOpen(true),
     },
   ];
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('common.more')}
-        onPress={() => setOpenSheetName('menu')}
-      />
-      <ActionSheet
-        title={member.nickname}
-        actions={actions}
-        isOpen={openSheetName === 'menu'}
-        onClose={closeSheet}
-      >
+      <ActionSheet title={member.nickname} actions={actions} isOpen={isOpen} onClose={onClose}>
         {isOffline && <Notice tone="warning" icon="cloud-offline" title={t('common.offline')} />}
       </ActionSheet>
       <ReportSheet
         member={member}
         matchId={member.matchId ?? undefined}
-        isOpen={openSheetName === 'report'}
-        onClose={closeSheet}
+        isOpen={isReportOpen}
+        onClose={() => setIsReportOpen(false)}
         onBlocked={onBlocked}
       />
     </>

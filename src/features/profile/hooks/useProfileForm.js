@@ -81,6 +81,7 @@ export function useProfileForm(profile) {
     hasChanges,
     isDraftRestored: isDraftRestored && hasChanges,
     isSaving: save.isPending,
+    saveError: save.error,
     appendToIntro,
     discardChanges: () => resetForm(savedValues),
     submitForm,

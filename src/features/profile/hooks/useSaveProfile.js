@@ -2,10 +2,9 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { updateOwnDocument } from '../../../api/ownDocuments.js';
 import { useApiClient } from '../../../context/ServicesContext.js';
 import { useMember } from '../../../context/SessionContext.js';
-import { useErrorToast } from '../../../hooks/useErrorToast.js';
 import { queryKeys } from '../../../storage/queryKeys.js';
 
-/** The mutation that writes fields of the member's profile. A failure shows a toast. */
+/** The mutation that writes fields of the member's profile. */
 export function useSaveProfile() {
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
@@ -20,6 +19,5 @@ export function useSaveProfile() {
       }));
       queryClient.resetQueries({ queryKey: queryKeys.memberProfile(memberId) });
     },
-    onError: useErrorToast(),
   });
 }
