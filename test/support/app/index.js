@@ -1,2 +1,3 @@
 export { fixtures } from './fixtures.js';
 export { renderApp } from './renderApp.js';
+export { readStoredText } from './readStoredText.js';
