@@ -1,3 +1,6 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
 import { setUpTestServer } from '../../../test/support/server/createTestServer.js';
 import { importCommunityCatalog, readCommunityCatalog } from './importCommunityCatalog.js';
 
@@ -36,4 +39,16 @@ test('updates an edited entry and keeps its count', async () => {
     keywords: ['new'],
     memberCount: 7,
   });
+});
+
+test('runs as an operator command and prints the counts', async () => {
+  const { length } = await readCommunityCatalog();
+
+  const { stdout } = await promisify(execFile)(
+    process.execPath,
+    ['functions/scripts/importCommunityCatalog.js', '--project', server.projectId],
+    { env: process.env },
+  );
+
+  expect(stdout).toBe(`Communities: ${length} created, 0 updated, 0 unchanged.\n`);
 });

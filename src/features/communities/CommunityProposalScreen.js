@@ -1,10 +1,9 @@
 import { MAX_OPEN_PROPOSAL_COUNT } from '@hidamari/functions/domain/limits.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Screen, ScreenHeader, StateView } from '../../components/index.js';
+import { Notice, Screen, ScreenHeader, StateView, SubmitFooter } from '../../components/index.js';
 import { useMember } from '../../context/SessionContext.js';
 import { useToast } from '../../context/ToastContext.js';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { OwnProposalsRow } from './components/OwnProposalsRow.js';
 import { ProposalForm } from './components/ProposalForm.js';
 import { useOwnProposals } from './hooks/useOwnProposals.js';
@@ -14,9 +13,8 @@ function ProposalEditor({ header, suggestedName }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
-  const isOnline = useIsOnline();
   const proposals = useOwnProposals().items;
-  const { control, isSending, sendProposal } = useProposalForm({
+  const { control, error, isSending, sendProposal } = useProposalForm({
     suggestedName,
     onSent: () => {
       showToast(t('communities.proposal.sent'));
@@ -29,11 +27,11 @@ function ProposalEditor({ header, suggestedName }) {
     proposals.filter(({ state }) => state === 'open').length >= MAX_OPEN_PROPOSAL_COUNT;
 
   const footer = (
-    <Button
+    <SubmitFooter
       label={t('communities.proposal.submit')}
       isBusy={isSending}
-      isDisabled={!isOnline || isAtLimit}
-      onPress={sendProposal}
+      error={error}
+      onSubmit={sendProposal}
     />
   );
   return (

@@ -27,7 +27,7 @@ export const EFFECTS_BY_PUSH_TYPE = {
   },
   proposalReview: {
     icon: 'people',
-    open: openScreen('CommunityProposal'),
+    open: openScreen('OwnProposals'),
     staleKeys: [queryKeys.communities, queryKeys.ownProposals],
   },
   planExpiring: { icon: 'ribbon', open: openScreen('Membership'), staleKeys: [] },

@@ -5,4 +5,5 @@
 export const EQUALITY_ONLY_FIELDS = {
   likes: ['fromId', 'toId', 'state', 'isSkipped'],
   chatSummaries: ['ownerId', 'partnerId', 'state'],
+  communityProposals: ['proposerId', 'state'],
 };

@@ -44,6 +44,8 @@ export function useProposalForm({ suggestedName = '', onSent }) {
     defaultValues: { ...draftValues, name: draftValues.name || suggestedName },
   });
   const mutation = useOperationMutation('createCommunityProposal', {
+    // The footer shows the error.
+    onError: undefined,
     onSuccess: () => {
       memberStorage.remove(DRAFT_NAME);
       queryClient.invalidateQueries({ queryKey: queryKeys.ownProposals });
@@ -61,6 +63,7 @@ export function useProposalForm({ suggestedName = '', onSent }) {
 
   return {
     control,
+    error: mutation.error,
     isSending: !isEditable,
     sendProposal: handleSubmit((values) =>
       mutation.mutate({ proposalId, ...values }, { onSuccess: onSent }),
