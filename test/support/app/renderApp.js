@@ -13,11 +13,11 @@ import { addCleanupTask, unmountAndCleanUp } from './cleanupTasks.js';
 import * as interactions from './interactions.js';
 import { setAppState } from './mocks/appState.js';
 import { operationFaults } from './network.js';
+import { readStoredText } from './readStoredText.js';
 
 function waitForStoredText(text) {
   return waitFor(async () => {
-    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-    if (!entries.some(([, value]) => value.includes(text))) {
+    if (!(await readStoredText()).includes(text)) {
       throw new Error(`No AsyncStorage value contains "${text}"`);
     }
   });
