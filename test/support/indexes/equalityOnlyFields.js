@@ -6,4 +6,9 @@ export const EQUALITY_ONLY_FIELDS = {
   likes: ['fromId', 'toId', 'state', 'isSkipped'],
   chatSummaries: ['ownerId', 'partnerId', 'state'],
   communityProposals: ['proposerId', 'state'],
+  matches: ['userA', 'userB', 'state'],
+  messages: ['senderId', 'deliveryStatus', 'readAt'],
+  photos: ['userId', 'review'],
+  reports: ['targetId', 'state'],
+  idSubmissions: ['decision', 'userId'],
 };
