@@ -24,7 +24,7 @@ const CONNECTOR = String.raw`((?:[\s:=>→⇒➡\ufe0f、,「『【】("'“は�
 const LINE_ID = String.raw`(@?[a-z0-9_][a-z0-9._-]{2,30}[a-z0-9_])`;
 const LINE_ID_PATTERN = new RegExp(LINE_LABEL + ID_LABEL + CONNECTOR + LINE_ID, 'gi');
 const ASSIGNING_CONNECTOR_PATTERN = /[:=>→⇒➡「『【】はが]|is/i;
-const HANDLE_PATTERN = /^@|^[a-z].*(?:[\d_]|\.[a-z])/i;
+const HANDLE_PATTERN = /^@|^[A-Za-z].*(?:[\d_]|\.[a-z])/;
 
 const WIDTH_VARIANT_PATTERN = /[\u2460-\u24ff\u3000\ufe50-\ufe6b\uff01-\uff9d]/g;
 
@@ -40,13 +40,19 @@ function findPatternRanges(text, pattern) {
   return [...text.matchAll(pattern)].map((match) => [match.index, match.index + match[0].length]);
 }
 
-/** Separates "LINE ID: aoi" and "line aoi_123" from "LINE ID please" and "bottom line: kindness". */
-function isLineId([, lineLabel, idLabel, connector, lineId]) {
-  if (!idLabel && !connector) return !/line/i.test(lineLabel) && HANDLE_PATTERN.test(lineId);
-  if (HANDLE_PATTERN.test(lineId)) return true;
-  if (!ASSIGNING_CONNECTOR_PATTERN.test(connector)) return false;
-  if (idLabel) return true;
-  return !/^[Ll]ine$/.test(lineLabel) && !/is/i.test(connector) && /^[a-z]/i.test(lineId);
+/** Separates "LINE ID aoichan" and "line aoi_123" from "bottom line: kindness" and other prose. */
+function isLineId(match) {
+  const [, lineLabel, idLabel, connector, lineId] = match;
+  const isHandle = HANDLE_PATTERN.test(lineId);
+  const isAssigned = ASSIGNING_CONNECTOR_PATTERN.test(connector);
+  if (idLabel) {
+    const precedingText = match.input.slice(Math.max(match.index - 2, 0), match.index);
+    const isInEnglishSentence = /[a-z] /i.test(precedingText);
+    return isHandle || isAssigned || (connector !== '' && !isInEnglishSentence);
+  }
+  if (!connector) return isHandle && !/line/i.test(lineLabel);
+  const isAppName = !/^[Ll]ine$/.test(lineLabel);
+  return isHandle || (isAppName && isAssigned && !/is/i.test(connector) && /^[a-z]/i.test(lineId));
 }
 
 function findLineIdRanges(text) {

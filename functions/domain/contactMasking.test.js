@@ -62,6 +62,7 @@ describe('maskContactDetails', () => {
     ['LINEのIDは「', 'aoichan', '」です'],
     ['ラインは', 'aoichan', 'です'],
     ['ﾗｲﾝ→', 'aoi.sato', ''],
+    ['ラインID\u3000', 'aoichan', ''],
     ['lineid ', 'aoi0314', ''],
     ['My LINE ID is ', 'aoichan', '.'],
     ['add me on line ', '@aoichan', '!'],
@@ -89,12 +90,17 @@ describe('maskContactDetails', () => {
     'see online.me/about',
     'The bottom line: kindness matters',
     'Finish line: 10km',
-    'LINE ID please',
+    'Could I have your LINE ID please',
+    'Drop me a line anytime.Thanks',
     'LINEは2027-03-14から使います',
     'See you @ 10.30',
     'ＡＢＣ　ｶﾀｶﾅ ①②③ 👨‍👩‍👧',
   ])('leaves %j unchanged', (text) => {
     expect(maskContactDetails(text)).toBe(text);
+  });
+
+  test('masks a phone number that is followed by a character used as a unit', () => {
+    expect(maskContactDetails('090-1234-5678月曜なら')).toBe(`${CONTACT_MASK}月曜なら`);
   });
 
   test('masks each of several contact details', () => {

@@ -49,11 +49,9 @@ function findRangeFromGroup(text, groups, firstIndex) {
     digits += group[0];
     groupLengths.push(group[0].length);
     previousEndIndex = group.index + group[0].length;
-    const hasUnit = UNIT_SUFFIX_PATTERN.test(text.slice(previousEndIndex, previousEndIndex + 2));
-    if (
-      (groupLengths.length === 1 || !hasUnit) &&
-      isPhoneNumber(digits, groupLengths, hasPlusSign)
-    ) {
+    const suffix = text.slice(previousEndIndex, previousEndIndex + 2);
+    const isQuantity = group[0].length < 4 && UNIT_SUFFIX_PATTERN.test(suffix);
+    if (!isQuantity && isPhoneNumber(digits, groupLengths, hasPlusSign)) {
       const hasAreaCodeParenthesis =
         text[digitIndex - 1] === '(' &&
         groupLengths.length > 1 &&

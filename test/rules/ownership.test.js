@@ -41,6 +41,7 @@ const SERVER_ONLY_DOCUMENTS = Object.fromEntries(
     'auditLog',
     'bannedEmails',
     'erasures',
+    'fileCleanups',
   ].map((collectionName) => [`${collectionName}/owner`, { userId: 'owner', fromId: 'owner' }]),
 );
 const ALL_DOCUMENTS = {

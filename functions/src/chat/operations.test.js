@@ -6,6 +6,7 @@ import {
   writeDeliveredMessages,
   writePendingMessage,
 } from '../../../test/support/server/chatFixtures.js';
+import { countDocumentReads } from '../../../test/support/server/countDocumentReads.js';
 import { setUpTestServer } from '../../../test/support/server/createTestServer.js';
 import { createModerator, SANCTION_REASON } from '../../../test/support/server/safetyFixtures.js';
 
@@ -96,6 +97,17 @@ describe('getChatPartners', () => {
     const unmatchedMember = await server.createTestMember();
 
     expect(await listPartnerIds(man, [unmatchedMember, woman, woman])).toEqual([woman.uid]);
+  });
+
+  test('reads one document per partner, plus a constant', async () => {
+    const partners = [woman];
+    while (partners.length < 20) {
+      partners.push(await server.createTestMember());
+      await server.createMatch(man, partners.at(-1));
+    }
+    const readCount = await countDocumentReads(() => listPartnerIds(man, partners));
+
+    expect(readCount).toBeLessThanOrEqual(25);
   });
 
   test('returns a partner whose visibility is private', async () => {

@@ -3,10 +3,10 @@ import { writeMemberSearchIndex } from '../members/memberSearchIndex.js';
 import { readMemberSources } from '../members/memberSources.js';
 import { readPage } from '../paging/readPage.js';
 import {
-  createOpenReportsQuery,
-  getReportCaseReference,
+  readReportCase,
   stripReport,
   summarizeOpenReports,
+  toReportWithId,
 } from '../safety/reportCases.js';
 import { readMemberEmail, writeAnonymousBan } from '../security/emailBans.js';
 import { writeAuditEntry } from './auditLog.js';
@@ -49,7 +49,7 @@ function writeRemainingCase(transaction, reportCase, remainingReports) {
   if (remainingReports.length === 0) {
     transaction.delete(reportCase.ref);
   } else {
-    const summary = summarizeOpenReports(remainingReports.map((report) => report.data()));
+    const summary = summarizeOpenReports(remainingReports.map(toReportWithId));
     transaction.update(reportCase.ref, summary);
   }
 }
@@ -83,13 +83,12 @@ export async function decideReportCase(context, { memberId, decision, reason, re
   const isDecided = ({ id }) => !reportIds || reportIds.includes(id);
 
   const isPresent = await firestore.runTransaction(async (transaction) => {
-    const [reportCase, openReports, currentSources] = await Promise.all([
-      transaction.get(getReportCaseReference(firestore, memberId)),
-      transaction.get(createOpenReportsQuery(firestore, memberId)),
+    const [{ reportCase, openReports }, currentSources] = await Promise.all([
+      readReportCase(firestore, transaction, memberId),
       readMemberSources(firestore, transaction, memberId),
     ]);
-    const reports = openReports.docs.filter(isDecided);
-    const remainingReports = openReports.docs.filter((report) => !isDecided(report));
+    const reports = openReports.filter(isDecided);
+    const remainingReports = openReports.filter((report) => !isDecided(report));
     if (reports.length === 0) {
       throw new OperationError('alreadyDecided', 'memberId has no open report to decide');
     }
@@ -97,7 +96,8 @@ export async function decideReportCase(context, { memberId, decision, reason, re
     const sources = { ...currentSources, openReportCount: remainingReports.length };
     const outcome = { sources, email, reportCase, reports, decision, state, reason };
     const isTargetPresent = isMemberPresent(sources.user);
-    (isTargetPresent ? writeDecision : writeDecisionAfterErasure)(context, transaction, outcome);
+    if (isTargetPresent) writeDecision(context, transaction, outcome);
+    else writeDecisionAfterErasure(context, transaction, outcome);
     writeRemainingCase(transaction, reportCase, remainingReports);
     writeAuditEntry(context, transaction, {
       action: state === 'dismissed' ? 'dismissReports' : 'actionReports',

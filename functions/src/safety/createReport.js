@@ -12,11 +12,7 @@ import { createDeliveredMessagesQuery } from '../chat/chatDocuments.js';
 import { writeMemberSearchIndex } from '../members/memberSearchIndex.js';
 import { readMemberSources } from '../members/memberSources.js';
 import { readBlockState, writeBlock } from './blocks.js';
-import {
-  createOpenReportsQuery,
-  getReportCaseReference,
-  summarizeOpenReports,
-} from './reportCases.js';
+import { readReportCase, summarizeOpenReports, toReportWithId } from './reportCases.js';
 
 const MAX_MERGED_NOTE_LENGTH = 10 * MAX_REPORT_NOTE_LENGTH;
 
@@ -60,13 +56,14 @@ export async function createReport(context, input) {
   const messages = await readEvidenceMessages(context, input);
 
   await firestore.runTransaction(async (transaction) => {
-    const [earlierAttempt, openReports, blockState, sources, usage] = await Promise.all([
-      transaction.get(firestore.doc(`reports/${reportId}`)),
-      transaction.get(createOpenReportsQuery(firestore, memberId)),
-      readBlockState(context, transaction, memberId),
-      readMemberSources(firestore, transaction, memberId),
-      readRateLimitUsage(context, caller.uid, 'reports', transaction),
-    ]);
+    const [earlierAttempt, { reportCase, openReports }, blockState, sources, usage] =
+      await Promise.all([
+        transaction.get(firestore.doc(`reports/${reportId}`)),
+        readReportCase(firestore, transaction, memberId),
+        readBlockState(context, transaction, memberId),
+        readMemberSources(firestore, transaction, memberId),
+        readRateLimitUsage(context, caller.uid, 'reports', transaction),
+      ]);
     if (earlierAttempt.exists) return;
     assertBelowRateLimit(usage);
 
@@ -81,16 +78,14 @@ export async function createReport(context, input) {
       messages,
       createdAt: Timestamp.fromDate(now),
     };
-    const ownReport = openReports.docs.find((report) => report.get('reporterId') === caller.uid);
+    const ownReport = openReports.find((report) => report.get('reporterId') === caller.uid);
     const report = ownReport ? mergeReports(ownReport.data(), newReport) : newReport;
-    const otherReports = openReports.docs.filter((snapshot) => snapshot !== ownReport);
-    const summary = summarizeOpenReports([...otherReports.map((other) => other.data()), report]);
+    const otherReports = openReports.filter((snapshot) => snapshot !== ownReport);
+    const { ref: reference, id } = ownReport ?? earlierAttempt;
+    const summary = summarizeOpenReports([...otherReports.map(toReportWithId), { ...report, id }]);
 
-    transaction.set((ownReport ?? earlierAttempt).ref, report);
-    transaction.set(getReportCaseReference(firestore, memberId), {
-      ...summary,
-      nickname: sources.user.nickname,
-    });
+    transaction.set(reference, report);
+    transaction.set(reportCase.ref, { ...summary, nickname: sources.user.nickname });
     writeMemberSearchIndex(firestore, transaction, {
       ...sources,
       openReportCount: summary.openReportCount,

@@ -8,8 +8,16 @@ export function createReportsAgainstQuery(firestore, targetId) {
   return firestore.collection('reports').where('targetId', '==', targetId);
 }
 
-export function createOpenReportsQuery(firestore, targetId) {
-  return createReportsAgainstQuery(firestore, targetId).where('state', '==', 'open');
+/** Reads by the case's ids: a query would make reports against different members contend. */
+export async function readReportCase(firestore, transaction, targetId) {
+  const reportCase = await transaction.get(getReportCaseReference(firestore, targetId));
+  if (!reportCase.exists) return { reportCase, openReports: [] };
+  const references = reportCase.get('openReportIds').map((id) => firestore.doc(`reports/${id}`));
+  return { reportCase, openReports: await transaction.getAll(...references) };
+}
+
+export function toReportWithId(snapshot) {
+  return { ...snapshot.data(), id: snapshot.id };
 }
 
 /** The fields that order the queue: child safety first, then members hidden by the threshold. */
@@ -18,6 +26,7 @@ export function summarizeOpenReports(openReports) {
   const isHiddenFromSearch = openReports.length >= REPORT_COUNT_TO_HIDE;
   const thresholdPriority = isHiddenFromSearch ? 1 : 2;
   return {
+    openReportIds: openReports.map(({ id }) => id),
     openReportCount: openReports.length,
     hasChildSafetyReport,
     isHiddenFromSearch,
