@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { browserLocalPersistence, signInWithEmailAndPassword, signOut } from 'firebase/auth';
+import { TextInput } from 'react-native';
 import App from '../../App.js';
 import { encodeJpeg } from '../../src/services/device/encodeJpeg.js';
 import { pickPhoto } from '../../src/services/device/pickPhoto.js';
@@ -21,6 +22,9 @@ function subscribeToConnectivity(listener) {
 }
 
 export function renderPreviewApp({ host, ports }) {
+  // BottomSheetTextInput calls this method, which react-native-web has only under its former name.
+  TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+
   const { services, fakeState, fakeServicesClient } = createDevApp({
     host,
     ports,

@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { isTransientError } from '../api/errorCodes.js';
 import { useErrorMessage } from '../hooks/useErrorMessage.js';
 import { useIsOnline } from '../hooks/useIsOnline.js';
@@ -12,15 +13,16 @@ export function SubmitFooter({ label, error, isBusy, onSubmit }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
+  const errorMessage = error && getErrorMessage(error);
+
+  useEffect(() => {
+    if (errorMessage) AccessibilityInfo.announceForAccessibility(errorMessage);
+  }, [errorMessage]);
+
   return (
     <>
       {error && (
-        <Notice
-          tone="danger"
-          icon="alert-circle"
-          message={getErrorMessage(error)}
-          style={styles.notice}
-        />
+        <Notice tone="danger" icon="alert-circle" message={errorMessage} style={styles.notice} />
       )}
       <Button
         label={error && isTransientError(error) ? t('common.retry') : label}

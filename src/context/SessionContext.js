@@ -29,6 +29,7 @@ export function SessionProvider({ children }) {
       member,
       memberStorage: scope?.memberStorage,
       signUpStorage: scope?.signUpStorage,
+      signOutCount: scope?.signOutCount,
       reloadMember,
       signOut,
     }),

@@ -37,15 +37,17 @@ export function useAuthScope() {
 
   useEffect(() => {
     let currentScope = null;
+    let signOutCount = 0;
     let transitions = Promise.resolve();
 
     async function switchScope(authUser) {
       if (currentScope?.authUser) {
+        signOutCount += 1;
         setScope(null);
         await eraseScope(currentScope, queryClient);
       }
       currentScope = await openScope(authUser, queryClient);
-      setScope(currentScope);
+      setScope({ ...currentScope, signOutCount });
     }
 
     const unsubscribe = subscribeToAuthUser(apiClient, (authUser) => {

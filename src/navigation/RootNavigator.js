@@ -43,8 +43,10 @@ function useDisplayedStatus() {
 function CurrentFlow({ status }) {
   useAutomaticSignOut();
   useSignUpDraftRemoval();
+  const { signOutCount } = useSession();
   const Flow = FLOW_BY_STATUS[status];
-  return <Flow />;
+  // SignUpFlow serves both sides of a sign-out, and its forms must not outlive one.
+  return <Flow key={signOutCount} />;
 }
 
 export function RootNavigator() {

@@ -40,7 +40,7 @@ export function WelcomeScreen({ navigation }) {
         <AppText variant="title" role="heading" isCentered>
           {t('auth.welcome.title')}
         </AppText>
-        <AppText color="textMuted" isCentered>
+        <AppText color="textMuted" isCentered style={styles.eligibility}>
           {t('auth.welcome.eligibility')}
         </AppText>
         <View style={styles.tags}>
@@ -59,5 +59,6 @@ const styles = StyleSheet.create({
   brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 10 },
   appName: { fontSize: 24, lineHeight: 32 },
   pitch: { gap: spacing.md },
+  eligibility: { alignSelf: 'center', maxWidth: 320 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
 });

@@ -1,28 +1,44 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   AppText,
   Button,
+  Icon,
   Notice,
   PageTitle,
   Screen,
   SubmitFooter,
+  Touchable,
 } from '../../../components/index.js';
+import { ImageViewer } from '../../../components/ImageViewer.js';
 import { createThemedStyles, radii, shadows, spacing } from '../../../theme/index.js';
 import { DeclaredDetailsRow } from './DeclaredDetailsRow.js';
 
 function CapturedImage({ label, base64, isDisabled, onRetake }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const uri = `data:image/jpeg;base64,${base64}`;
   return (
     <View style={styles.tile}>
-      <Image
-        source={{ uri: `data:image/jpeg;base64,${base64}` }}
-        cachePolicy="none"
-        alt={label}
-        style={styles.image}
-      />
+      <Touchable
+        label={t('verification.review.enlarge', { label })}
+        onPress={() => setIsViewerOpen(true)}
+      >
+        <Image source={{ uri }} cachePolicy="none" alt="" style={styles.image} />
+        <View style={styles.zoomBadge}>
+          <Icon name="expand" size={16} color="onMedia" />
+        </View>
+      </Touchable>
+      {isViewerOpen && (
+        <ImageViewer
+          images={[{ key: label, url: uri }]}
+          cachePolicy="none"
+          onClose={() => setIsViewerOpen(false)}
+        />
+      )}
       <AppText variant="captionStrong" isCentered style={styles.label}>
         {label}
       </AppText>
@@ -83,5 +99,13 @@ const useStyles = createThemedStyles((colors) => ({
     ...shadows.card,
   },
   image: { width: '100%', aspectRatio: 1, borderRadius: radii.row, backgroundColor: colors.fill },
+  zoomBadge: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    padding: 6,
+    borderRadius: radii.round,
+    backgroundColor: colors.scrim,
+  },
   label: { flexGrow: 1 },
 }));
