@@ -31,6 +31,10 @@
       textarea {
         outline: none;
       }
+      /* On a phone a multiline input starts at one line and grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       /* The safe area provider reads its insets from this element's padding. */
       body > div[style*='safe-area-inset'] {
         padding: 47px 0 34px !important;
