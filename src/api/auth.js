@@ -3,6 +3,7 @@ import {
   deleteUser,
   EmailAuthProvider,
   reauthenticateWithCredential,
+  reload,
   sendEmailVerification,
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
@@ -35,6 +36,12 @@ export function deleteAuthUser({ auth }) {
 export function reauthenticateUser({ auth }, password) {
   const credential = EmailAuthProvider.credential(auth.currentUser.email, password);
   return applyTimeout(reauthenticateWithCredential(auth.currentUser, credential));
+}
+
+/** The address changes outside the app, when a link is opened, so the SDK's copy can be stale. */
+export async function fetchCurrentEmail({ auth: { currentUser } }) {
+  await applyTimeout(reload(currentUser));
+  return currentUser.email;
 }
 
 export function sendVerificationEmail({ auth }, language) {

@@ -9,7 +9,7 @@ import { Button } from './Button.js';
 import { Notice } from './Notice.js';
 
 /** A form's submit button under its last `error`. It reads Retry when repeating can succeed. */
-export function SubmitFooter({ label, error, isBusy, onSubmit }) {
+export function SubmitFooter({ label, variant, error, isBusy, onSubmit }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const getErrorMessage = useErrorMessage();
@@ -25,6 +25,7 @@ export function SubmitFooter({ label, error, isBusy, onSubmit }) {
         <Notice tone="danger" icon="alert-circle" message={errorMessage} style={styles.notice} />
       )}
       <Button
+        variant={variant}
         label={error && isTransientError(error) ? t('common.retry') : label}
         isBusy={isBusy}
         isDisabled={!isOnline}

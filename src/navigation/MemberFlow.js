@@ -19,7 +19,9 @@ import { ProfileDetailScreen } from '../features/profile/ProfileDetailScreen.js'
 import { ProfileEditScreen } from '../features/profile/ProfileEditScreen.js';
 import { BlockedMembersScreen } from '../features/safety/BlockedMembersScreen.js';
 import { SafetyGuideScreen } from '../features/safety/SafetyGuideScreen.js';
+import { LanguageSync } from '../features/settings/components/LanguageSync.js';
 import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen.js';
+import { DeletionConfirmationScreen } from '../features/settings/DeletionConfirmationScreen.js';
 import { LicencesScreen } from '../features/settings/LicencesScreen.js';
 import { SettingsScreen } from '../features/settings/SettingsScreen.js';
 import { IdCaptureScreen } from '../features/verification/IdCaptureScreen.js';
@@ -50,6 +52,7 @@ const SCREENS = {
   Licences: LicencesScreen,
   Legal: LegalScreen,
   DeleteAccount: DeleteAccountScreen,
+  DeletionConfirmation: DeletionConfirmationScreen,
 };
 
 function MemberProviders({ children }) {
@@ -58,6 +61,7 @@ function MemberProviders({ children }) {
       <LikeProvider>
         <SendQueueProvider>{children}</SendQueueProvider>
       </LikeProvider>
+      <LanguageSync />
       <PurchaseRecovery />
       <PushReceiver />
     </StartupProvider>

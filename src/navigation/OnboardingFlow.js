@@ -8,6 +8,7 @@ import { OnboardingVerificationScreen } from '../features/onboarding/OnboardingV
 import { listRouteHistory, ROUTE_NAME_BY_STEP } from '../features/onboarding/steps.js';
 import { BasicInfoEditScreen } from '../features/profile/BasicInfoEditScreen.js';
 import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen.js';
+import { DeletionConfirmationScreen } from '../features/settings/DeletionConfirmationScreen.js';
 import { IdCaptureScreen } from '../features/verification/IdCaptureScreen.js';
 import { FlowNavigator } from './FlowNavigator.js';
 
@@ -20,6 +21,7 @@ const SCREENS = {
   IdCapture: IdCaptureScreen,
   BasicInfoEdit: BasicInfoEditScreen,
   DeleteAccount: DeleteAccountScreen,
+  DeletionConfirmation: DeletionConfirmationScreen,
   Legal: LegalScreen,
 };
 

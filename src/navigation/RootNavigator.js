@@ -7,6 +7,7 @@ import { useAutomaticSignOut } from '../features/auth/hooks/useAutomaticSignOut.
 import { LaunchScreen } from '../features/auth/LaunchScreen.js';
 import { MemberUnreachableScreen } from '../features/auth/MemberUnreachableScreen.js';
 import { useSignUpDraftRemoval } from '../features/onboarding/hooks/useSignUpDraftRemoval.js';
+import { AccountDeletionProvider } from '../features/settings/AccountDeletionContext.js';
 import { ThemeProvider } from '../theme/index.js';
 import { DeletingFlow } from './DeletingFlow.js';
 import { MemberFlow } from './MemberFlow.js';
@@ -60,7 +61,9 @@ export function RootNavigator() {
     <ThemeProvider paletteName={status === 'moderator' ? 'moderator' : 'member'}>
       <ToastProvider>
         <ConfirmationProvider>
-          <CurrentFlow status={status} />
+          <AccountDeletionProvider>
+            <CurrentFlow status={status} />
+          </AccountDeletionProvider>
         </ConfirmationProvider>
       </ToastProvider>
     </ThemeProvider>

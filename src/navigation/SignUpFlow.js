@@ -11,6 +11,7 @@ import { readDraft } from '../features/onboarding/signUpDraft.js';
 import { SignUpDraftProvider } from '../features/onboarding/SignUpDraftContext.js';
 import { listRouteHistory, REGISTRATION_ROUTE_NAMES } from '../features/onboarding/steps.js';
 import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen.js';
+import { DeletionConfirmationScreen } from '../features/settings/DeletionConfirmationScreen.js';
 import { FlowNavigator } from './FlowNavigator.js';
 
 const REGISTRATION_SCREENS = {
@@ -27,7 +28,11 @@ const SIGNED_OUT_SCREENS = {
   ...REGISTRATION_SCREENS,
 };
 
-const UNREGISTERED_SCREENS = { ...REGISTRATION_SCREENS, DeleteAccount: DeleteAccountScreen };
+const UNREGISTERED_SCREENS = {
+  ...REGISTRATION_SCREENS,
+  DeleteAccount: DeleteAccountScreen,
+  DeletionConfirmation: DeletionConfirmationScreen,
+};
 
 export function SignUpFlow() {
   const { status, signUpStorage } = useSession();

@@ -5,6 +5,7 @@ import { SendQueueProvider } from '../features/chat/SendQueueContext.js';
 import { LegalScreen } from '../features/legal/LegalScreen.js';
 import { SuspendedScreen } from '../features/safety/SuspendedScreen.js';
 import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen.js';
+import { DeletionConfirmationScreen } from '../features/settings/DeletionConfirmationScreen.js';
 import { FlowNavigator } from './FlowNavigator.js';
 
 const SCREENS = {
@@ -13,6 +14,7 @@ const SCREENS = {
   Chat: ChatScreen,
   ClosedChats: ClosedChatsScreen,
   DeleteAccount: DeleteAccountScreen,
+  DeletionConfirmation: DeletionConfirmationScreen,
   Legal: LegalScreen,
 };
 

@@ -4,6 +4,7 @@
  */
 export const queryKeys = {
   ownDocument: (collectionName, memberId) => ['ownDocument', collectionName, memberId],
+  ownEmail: ['ownEmail'],
   ownPhotos: ['ownPhotos'],
   ownPhotoDocuments: ['ownPhotoDocuments'],
 

@@ -16,9 +16,9 @@ import {
   SubmitFooter,
 } from '../../components/index.js';
 import { useApiClient } from '../../context/ServicesContext.js';
-import { useSession } from '../../context/SessionContext.js';
 import { EmailSentScreen } from './components/EmailSentScreen.js';
 import { useCredentialMutation } from './hooks/useCredentialMutation.js';
+import { useCurrentEmail } from './hooks/useCurrentEmail.js';
 
 function createEmailChangeSchema(currentEmail) {
   return v.object({
@@ -30,7 +30,7 @@ function createEmailChangeSchema(currentEmail) {
 export function ChangeEmailScreen({ navigation }) {
   const { t, i18n } = useTranslation();
   const apiClient = useApiClient();
-  const currentEmail = useSession().authUser.email;
+  const currentEmail = useCurrentEmail();
   const [recipient, setRecipient] = useState(null);
   const form = useForm({
     resolver: valibotResolver(createEmailChangeSchema(currentEmail)),

@@ -22,13 +22,14 @@ export function useBlockMember() {
       isDestructive: true,
     });
     if (!isConfirmed) return false;
+    showToast(t('safety.block.pending'), 'info');
     try {
       await blockMutation.mutateAsync({ memberId });
     } catch {
       // The mutation has already shown the error.
       return false;
     }
-    recordBlock(queryClient, memberId);
+    recordBlock(queryClient, { id: memberId, nickname });
     showToast(t('safety.block.done', { nickname }));
     return true;
   };
