@@ -19,5 +19,5 @@ export function OfflineBanner({ savedAt, style }) {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
+  banner: { marginHorizontal: spacing.screen, marginTop: spacing.xs, marginBottom: spacing.sm },
 });

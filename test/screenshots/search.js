@@ -8,6 +8,14 @@ async function waitForCards(app) {
     .waitFor();
 }
 
+// FlashList mounts the ad only once the list has scrolled near it.
+async function scrollToAd({ page }) {
+  const ad = page.getByRole('link').first();
+  await page.mouse.move(195, 400);
+  while (!(await ad.isVisible())) await page.mouse.wheel(0, 300);
+  await ad.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
 export default [
   {
     name: 'results',
@@ -15,7 +23,8 @@ export default [
       const app = await openApp({ member: TEST_LOGINS.manWithPlan });
       await waitForCards(app);
       await app.capture('results');
-      await app.capture('results-with-ad', { height: 6600 });
+      await scrollToAd(app);
+      await app.capture('ad');
       await app.pressControl(t('search.filters'));
       await app.pressControl(t('search.childrenCounts.2'));
       await app.capture('filters');
