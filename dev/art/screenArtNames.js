@@ -24,6 +24,7 @@ export const SCREEN_ART_NAMES = [
   'shield',
   'sparkling-heart',
   'spiral-calendar',
+  'sunflower',
   'teddy-bear',
   'warning',
 ];

@@ -31,9 +31,9 @@ export function findRelatedCommunities(communities, source, maxCount) {
   return selectTopCommunities(scoredCommunities, maxCount);
 }
 
-/** Latin words are compared by their first four letters and Japanese by character pairs. */
+/** Latin words are compared by their stems and Japanese by character pairs. */
 function listFragments(term) {
-  if (/^[a-z0-9]/.test(term)) return term.length > 2 ? [term.slice(0, 4)] : [];
+  if (/^[a-z0-9]/.test(term)) return term.length > 2 ? [term.replace(/(ing|ers|s)$/, '')] : [];
   const characters = [...term];
   const pairs = characters.slice(1).map((character, index) => characters[index] + character);
   // One kanji is often a whole word, as 猫 is in 猫派.

@@ -124,9 +124,8 @@ export default [
     name: 'proposal',
     async run(context) {
       const { t, language } = context;
-      const { proposalName, description, otherNames, note } = TEXTS_BY_LANGUAGE[language];
-      const member = await fixtures.createMember();
-      const app = await openCommunities(context, member);
+      const { proposalName, description } = TEXTS_BY_LANGUAGE[language];
+      const app = await openCommunities(context, await fixtures.createMember());
       await app.pressControl(t('communities.proposal.title'));
       await app.pressControl(t('communities.proposal.submit'));
       await app.waitForText(t('validation.communityNameRequired'));
@@ -136,28 +135,63 @@ export default [
       await app.fillField(t('communities.proposal.description'), description);
       await app.pressControl(t('communities.cover.pictures.crescent-moon'));
       await app.pressControl(t('communities.cover.colours.1'));
-      await app.capture('proposal', { height: 1400 });
-
+      await app.capture('proposal', { height: 1560 });
+    },
+  },
+  {
+    name: 'own-proposals',
+    async run(context) {
+      const { t, language } = context;
+      const { proposalName, description, otherNames, note } = TEXTS_BY_LANGUAGE[language];
+      const member = await fixtures.createMember({ communityIds: ['baking'] });
+      const createOwnProposal = (name, art, gradientIndex) =>
+        createProposal(member, name, description, { art, gradientIndex });
       await fixtures.callAsModerator('decideCommunityProposal', {
-        proposalId: await createProposal(member, otherNames[0], description, {
-          art: 'shortcake',
-          gradientIndex: 4,
-        }),
+        proposalId: await createOwnProposal(otherNames[0], 'shortcake', 4),
         decision: 'rejected',
         reason: { code: 'duplicate', note },
       });
-      const approvedId = await createProposal(member, otherNames[1], description, {
-        art: 'artist-palette',
-        gradientIndex: 3,
-      });
       // A real approval would add a community to every other scenario's catalog.
+      const approvedId = await createOwnProposal(otherNames[1], 'artist-palette', 3);
       await fixtures.writeDocument(`communityProposals/${approvedId}`, {
         state: 'approved',
-        communityId: 'museums',
+        communityId: 'missing-community',
       });
-      await app.pressControl(t('communities.proposal.submit'));
+      await createOwnProposal(proposalName, 'crescent-moon', 1);
+
+      const app = await openCommunities(context, member);
+      await app.pressControl(t('communities.joinedTab', { count: 1 }));
+      await app.pressControl(t('communities.proposal.ownTitle'));
       await app.waitForText(t('communities.proposal.states.open'));
-      await app.capture('own-proposals', { height: 1000 });
+      await app.capture('own-proposals', { height: 900 });
+      await app.pressControl(t('communities.proposal.openCommunity'));
+      await app.waitForText(t('communities.goneTitle'));
+      await app.capture('detail-gone');
+    },
+  },
+  {
+    name: 'empty',
+    async run(context) {
+      const { t } = context;
+      const app = await openCommunities(
+        context,
+        await fixtures.createMember({ communityIds: ['baking'] }),
+      );
+      await app.pressControl(t('communities.joinedTab', { count: 1 }));
+      await app.pressControl(t('communities.proposal.ownTitle'));
+      await app.waitForText(t('communities.proposal.emptyTitle'));
+      await app.capture('own-proposals-empty');
+    },
+  },
+  {
+    name: 'loading',
+    async run({ openApp, t }) {
+      const app = await openApp({ member: TEST_LOGINS.woman });
+      await app.waitForText(t('common.tabs.Communities'));
+      // Leaves Firestore's requests unanswered.
+      await app.page.route(/\/Listen\/channel/, () => {});
+      await app.pressControl(t('common.tabs.Communities'));
+      await app.capture('browse-loading');
     },
   },
   {

@@ -1,3 +1,4 @@
+import { countDocumentReads } from '../../../test/support/server/countDocumentReads.js';
 import { setUpTestServer } from '../../../test/support/server/createTestServer.js';
 import { PAGE_SIZE, REPORT_COUNT_TO_HIDE } from '../../domain/limits.js';
 import { syncMemberSearchIndex } from '../members/memberSearchIndex.js';
@@ -32,6 +33,21 @@ test('pages through both genders and the viewer, newest first', async () => {
 
   expect(firstPage.items).toHaveLength(PAGE_SIZE);
   expect(await listMemberIds(members[0])).toEqual(members.map(({ uid }) => uid));
+});
+
+test('reads at most 50 documents for a page, plus 2 per blocked member', async () => {
+  const blockedCount = 12;
+  const viewer = await server.createTestMember();
+  for (let index = 0; index < PAGE_SIZE + blockedCount; index++) {
+    const { uid: memberId } = await createJoinedMember();
+    if (index >= PAGE_SIZE) await server.callOperation(viewer, 'blockMember', { memberId });
+  }
+
+  const readCount = await countDocumentReads(() =>
+    server.callOperation(viewer, 'listCommunityMembers', { communityId: 'picnics' }),
+  );
+
+  expect(readCount).toBeLessThanOrEqual(50 + 2 * blockedCount);
 });
 
 test('counts the communities that each member shares with the viewer', async () => {

@@ -28,33 +28,39 @@ async function readBlocks({ firestore, caller }, memberIds, transaction) {
   return (await blocks.where('pairId', 'in', pairIds).get()).docs;
 }
 
+async function filterUnblockedIds(context, memberIds, transaction) {
+  if (memberIds.length === 0) return [];
+  const blocks = await readBlocks(context, memberIds, transaction);
+  const blockedPairIds = new Set(blocks.map((block) => block.get('pairId')));
+  return memberIds.filter((id) => !blockedPairIds.has(createPairId(context.caller.uid, id)));
+}
+
+function filterAdmittedEntries({ caller }, entries, hasLikedViewer) {
+  const visibilities = listAdmittingVisibilities(caller.user, { hasLikedViewer });
+  return entries.filter(
+    ({ memberId, visibility }) => memberId === caller.uid || visibilities.includes(visibility),
+  );
+}
+
 /**
  * The visibility check: keeps the index entries, at most 30, that the caller may see.
  * `hasLikedViewer` states that each member has liked or matched the caller, which admits
  * private members. With `transaction`, a block made at the same time cannot be missed.
  */
 export async function filterVisibleMembers(context, entries, { hasLikedViewer, transaction } = {}) {
-  const { caller } = context;
-  const visibilities = listAdmittingVisibilities(caller.user, { hasLikedViewer });
-  const admittedEntries = entries.filter(
-    ({ memberId, visibility }) => memberId === caller.uid || visibilities.includes(visibility),
-  );
-  if (admittedEntries.length === 0) return [];
-
+  const admittedEntries = filterAdmittedEntries(context, entries, hasLikedViewer);
   const memberIds = admittedEntries.map(({ memberId }) => memberId);
-  const blocks = await readBlocks(context, memberIds, transaction);
-  const blockedPairIds = new Set(blocks.map((block) => block.get('pairId')));
-  return admittedEntries.filter(
-    ({ memberId }) => !blockedPairIds.has(createPairId(caller.uid, memberId)),
-  );
+  const unblockedIds = await filterUnblockedIds(context, memberIds, transaction);
+  return admittedEntries.filter(({ memberId }) => unblockedIds.includes(memberId));
 }
 
-/** Reads the index entries of `memberIds` and keeps the visible ones, in the same order. */
-export async function readVisibleMembers(context, memberIds, options = {}) {
-  if (memberIds.length === 0) return [];
+/** The same check from `memberIds`, in order. Blocks come first, which saves their entries' reads. */
+export async function readVisibleMembers(context, memberIds, { hasLikedViewer, transaction } = {}) {
   const { firestore } = context;
-  const references = memberIds.map((memberId) => getMemberIndexReference(firestore, memberId));
-  const snapshots = await (options.transaction ?? firestore).getAll(...references);
+  const unblockedIds = await filterUnblockedIds(context, memberIds, transaction);
+  if (unblockedIds.length === 0) return [];
+  const references = unblockedIds.map((memberId) => getMemberIndexReference(firestore, memberId));
+  const snapshots = await (transaction ?? firestore).getAll(...references);
   const entries = snapshots.filter(({ exists }) => exists).map((snapshot) => snapshot.data());
-  return filterVisibleMembers(context, entries, options);
+  return filterAdmittedEntries(context, entries, hasLikedViewer);
 }

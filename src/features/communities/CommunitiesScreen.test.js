@@ -4,7 +4,7 @@ import { fixtures, renderApp } from '../../../test/support/app/index.js';
 const SEARCH_LABEL = 'Search communities';
 
 async function openCommunities(memberOptions) {
-  const member = await fixtures.createMember({ photoCount: 0, ...memberOptions });
+  const member = await fixtures.createMember(memberOptions);
   const app = await renderApp({ member });
   await app.pressControl('Communities');
   await screen.findAllByRole('button', { name: /^Join / });

@@ -15,7 +15,7 @@ import {
 } from '../../components/index.js';
 import { usePagedOperation } from '../../hooks/usePagedOperation.js';
 import { queryKeys } from '../../storage/queryKeys.js';
-import { createThemedStyles, shadows, spacing } from '../../theme/index.js';
+import { createThemedStyles, radii, shadows, spacing } from '../../theme/index.js';
 import { CommunityCover } from './components/CommunityCover.js';
 import { CommunityMemberRow } from './components/CommunityMemberRow.js';
 import { CommunityOverview } from './components/CommunityOverview.js';
@@ -76,7 +76,12 @@ function CommunityDetail({ catalog, community }) {
           title={isHeaderSolid && formatName(community)}
           trailing={
             isJoined && (
-              <PinButton variant="surface" community={community} memberships={memberships} />
+              <PinButton
+                unpinnedVariant="surface"
+                style={styles.pinButton}
+                community={community}
+                memberships={memberships}
+              />
             )
           }
         />
@@ -127,6 +132,7 @@ export function CommunityDetailScreen({ route, navigation }) {
 const useStyles = createThemedStyles((colors) => ({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
   solid: { backgroundColor: colors.background, ...shadows.row },
+  pinButton: { borderRadius: radii.input },
   listContent: { paddingTop: 0 },
   listHeader: { gap: spacing.lg, paddingBottom: spacing.md },
   cover: { marginHorizontal: -spacing.screen },

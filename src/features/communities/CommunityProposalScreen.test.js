@@ -7,7 +7,7 @@ async function openProposalForm(app) {
 }
 
 async function renderProposalForm(memberOptions) {
-  const member = await fixtures.createMember({ photoCount: 0, ...memberOptions });
+  const member = await fixtures.createMember(memberOptions);
   const app = await renderApp({ member });
   await openProposalForm(app);
   return { app, member };

@@ -44,7 +44,7 @@ export function JoinedPane({ catalog, memberships, onBrowse }) {
       ListFooterComponent={items.length > 0 ? <OwnProposalsRow style={styles.footer} /> : null}
       emptyState={
         <StateView
-          art="people-hugging"
+          art="sunflower"
           title={t('communities.noneJoinedTitle')}
           message={t('communities.noneJoinedMessage')}
           action={{ label: t('communities.browseAction'), onPress: onBrowse }}

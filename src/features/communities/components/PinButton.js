@@ -3,7 +3,7 @@ import { IconButton } from '../../../components/index.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { useCommunityLabels } from '../hooks/useCommunityLabels.js';
 
-export function PinButton({ community, memberships, variant, style }) {
+export function PinButton({ community, memberships, unpinnedVariant = 'tint', style }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const name = useCommunityLabels().formatName(community);
@@ -11,7 +11,7 @@ export function PinButton({ community, memberships, variant, style }) {
   return (
     <IconButton
       icon={isPinned ? 'bookmark' : 'bookmark-outline'}
-      variant={variant ?? (isPinned ? 'accent' : 'tint')}
+      variant={isPinned ? 'accent' : unpinnedVariant}
       label={t(isPinned ? 'communities.unpinNamed' : 'communities.pinNamed', { name })}
       isDisabled={!isOnline}
       onPress={() => memberships.togglePin(community.id)}

@@ -44,7 +44,7 @@ function SimilarCommunities({ control }) {
   );
 }
 
-function CategoryField({ control }) {
+export function CategoryField({ control }) {
   const { t } = useTranslation();
   const {
     field: { ref, value, onChange },
@@ -75,7 +75,7 @@ function CoverPreview({ control }) {
   );
 }
 
-function CoverField({ control }) {
+export function CoverField({ control }) {
   const { value, onChange } = useController({ control, name: 'cover' }).field;
   return <CoverPicker value={value} onChange={onChange} />;
 }
