@@ -1,12 +1,13 @@
 import { QueryClient } from '@tanstack/react-query';
 import { isTransientError } from '../api/errorCodes.js';
+import { queryKeys } from './queryKeys.js';
 
 const STALE_TIME_MS = 60_000;
 const GARBAGE_COLLECTION_TIME_MS = 24 * 60 * 60 * 1000;
 const MAX_RETRY_COUNT = 2;
 
 export function createQueryClient() {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,
@@ -17,4 +18,7 @@ export function createQueryClient() {
       mutations: { networkMode: 'always' },
     },
   });
+  // Moderation data holds evidence and short-lived ID image URLs, so it leaves with its screen.
+  queryClient.setQueryDefaults(queryKeys.moderation, { staleTime: 0, gcTime: 0 });
+  return queryClient;
 }

@@ -35,4 +35,10 @@ export const queryKeys = {
   blockedMembers: ['blockedMembers'],
 
   moderation: ['moderation'],
+  moderatorClaim: ['moderation', 'claim'],
+  moderationCounts: ['moderation', 'counts'],
+  moderationQueue: (queueName) => ['moderation', 'queue', queueName],
+  memberLookup: (query) => ['moderation', 'lookup', query],
+  moderatedMember: (memberId) => ['moderation', 'member', memberId],
+  auditLog: ['moderation', 'auditLog'],
 };

@@ -1,6 +1,8 @@
 import { OperationError } from '../../domain/errors.js';
 import { ignoreNotFound } from '../api/ignoreNotFound.js';
+import { buildPhotoImage } from '../media/photoFiles.js';
 import { writeUserChanges } from '../members/memberSearchIndex.js';
+import { readMemberPhotos } from '../members/memberSources.js';
 import { notifyMember } from '../notifications/notifyMember.js';
 import { readPage } from '../paging/readPage.js';
 import { writeAuditEntry } from './auditLog.js';
@@ -11,14 +13,21 @@ export function createPendingIdSubmissionsQuery(firestore) {
   return firestore.collection('idSubmissions').where('decision', '==', null);
 }
 
+async function readProfilePhoto({ firestore, mediaStore }, memberId) {
+  const photos = await readMemberPhotos(firestore, memberId);
+  const photo = photos.find(({ review }) => review !== 'rejected');
+  return photo ? buildPhotoImage(mediaStore, photo) : null;
+}
+
 async function buildSubmissionItem(context, snapshot) {
   const { userId, documentType, docKey, selfieKey, submittedAt } = snapshot.data();
-  const [member, documentUrl, selfieUrl] = await Promise.all([
+  const [member, profilePhoto, documentUrl, selfieUrl] = await Promise.all([
     readModeratedMember(context, userId),
+    readProfilePhoto(context, userId),
     context.mediaStore.getUrl(docKey),
     context.mediaStore.getUrl(selfieKey),
   ]);
-  const item = { id: snapshot.id, member, documentType, documentUrl, selfieUrl };
+  const item = { id: snapshot.id, member, profilePhoto, documentType, documentUrl, selfieUrl };
   return { ...item, submittedAt: submittedAt.toMillis() };
 }
 

@@ -52,6 +52,7 @@ describe('ID checks', () => {
       {
         id: first.submissionId,
         member: { birthDate: '1985-06-07', age: 41 },
+        profilePhoto: { key: expect.stringContaining(first.member.photoIds[0]) },
         documentUrl: expect.stringContaining('-document'),
         selfieUrl: expect.stringContaining('-selfie'),
       },
