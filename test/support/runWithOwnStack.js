@@ -14,7 +14,7 @@ async function startPreparedBackend(loadData) {
 }
 
 /**
- * Runs `task` against emulators and fake services of its own, `portOffset` above the ports of
+ * Runs `task(backend)` against emulators and fake services of its own, `portOffset` above the ports of
  * `npm run dev`. The offset is set in the environment, which child processes inherit.
  */
 export async function runWithOwnStack({ portOffset, needsPreview, loadData }, task) {
@@ -30,7 +30,7 @@ export async function runWithOwnStack({ portOffset, needsPreview, loadData }, ta
       startPreparedBackend(loadData),
       needsPreview && startPreview(),
     ]);
-    return await task().finally(server.stop);
+    return await task(server.backend).finally(server.stop);
   } finally {
     await stopAllProcesses();
   }
