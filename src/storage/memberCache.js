@@ -13,11 +13,13 @@ export function mapCachedItems(queryClient, queryKey, mapItems) {
 
 /** Returns the member's card from any cached list, or undefined. */
 export function findCachedMember(queryClient, memberId) {
-  return queryClient
+  const cards = queryClient
     .getQueriesData({ queryKey: queryKeys.memberLists })
     .flatMap(([, data]) => data?.pages ?? [])
     .flatMap((page) => page.items)
-    .find((member) => member.id === memberId);
+    .filter((member) => member.id === memberId);
+  // Only the Likes tab reports a received like; a search card of the same member says 'none'.
+  return cards.find(({ likeState }) => likeState === 'received') ?? cards[0];
 }
 
 export function updateCachedMember(queryClient, memberId, changes) {

@@ -6,7 +6,7 @@ import {
 } from '@hidamari/functions/domain/limits.js';
 
 /** Checks a picked image against the limits and resolves to it as a resized JPEG in base64. */
-export async function preparePhoto({ getFileSize, encodeJpeg }, source) {
+export async function preparePhoto({ getFileSize, encodeJpeg, deleteFile }, source) {
   const byteCount = await getFileSize(source.uri);
   if (byteCount > MAX_IMAGE_BYTES) {
     throw new OperationError(
@@ -21,10 +21,9 @@ export async function preparePhoto({ getFileSize, encodeJpeg }, source) {
       `megapixels must be at most ${MAX_IMAGE_MEGAPIXELS}, got ${megapixels}`,
     );
   }
-  try {
-    const { base64 } = await encodeJpeg(source, MAX_IMAGE_EDGE_PX);
-    return base64;
-  } catch (error) {
+  const jpeg = await encodeJpeg(source, MAX_IMAGE_EDGE_PX).catch((error) => {
     throw new OperationError('imageCorrupt', `encodeJpeg failed: ${error.message}`);
-  }
+  });
+  deleteFile(jpeg.uri);
+  return jpeg.base64;
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 import { getErrorCode, isTransientError } from '../../../api/errorCodes.js';
 import { callUploadOperation } from '../../../api/operations.js';
@@ -29,6 +30,7 @@ export function usePhotoUploads() {
   const apiClient = useApiClient();
   const deviceModules = useDeviceModules();
   const queryClient = useQueryClient();
+  const navigation = useNavigation();
   const showErrorToast = useErrorToast();
 
   const { mutate: startUpload } = useMutation({
@@ -42,9 +44,15 @@ export function usePhotoUploads() {
         imageBase64: await preparePhoto(deviceModules, source),
         ...(replacedPhotoId && { replacedPhotoId }),
       }),
-    onSuccess: (photo, { replacedPhotoId }) =>
-      updateCachedPhotos(queryClient, (photos) => insertPhoto(photos, photo, replacedPhotoId)),
-    onError: showErrorToast,
+    onSuccess: (photo, { source, replacedPhotoId }) => {
+      updateCachedPhotos(queryClient, (photos) => insertPhoto(photos, photo, replacedPhotoId));
+      // The picker's cropped copy in the app's cache, not the original in the photo library.
+      deviceModules.deleteFile(source.uri);
+    },
+    onError: (error) => {
+      // While the grid is on screen, it shows a retryable failure itself.
+      if (!isRetryable(error) || !navigation.isFocused()) showErrorToast(error);
+    },
   });
 
   const uploads = useMutationState({

@@ -1,7 +1,8 @@
 import { CHILD_SUPPORT_STATUSES } from '@hidamari/functions/domain/enums.js';
 import { MAX_PARENT_TEXT_LENGTH } from '@hidamari/functions/domain/limits.js';
 import { useTranslation } from 'react-i18next';
-import { Card, Notice, OptionSheet } from '../../../components/index.js';
+import { StyleSheet } from 'react-native';
+import { AppText, Card, Notice, OptionSheet } from '../../../components/index.js';
 import { usePrivacySetting } from '../hooks/usePrivacySetting.js';
 import { ChildrenAgesField } from './ChildrenAgesField.js';
 import { ChildrenCountField } from './ChildrenCountField.js';
@@ -35,7 +36,11 @@ export function FamilySection({ control }) {
         control={control}
         name="childPersonality"
         multiline
-        hint={t('profile.edit.childPrivacyHint')}
+        footerAction={
+          <AppText variant="caption" color="textMuted" style={styles.hint}>
+            {t('profile.edit.childPrivacyHint')}
+          </AppText>
+        }
         lengthLimit={MAX_PARENT_TEXT_LENGTH}
       />
       <ChildDetailsAudienceNotice />
@@ -58,3 +63,7 @@ export function FamilySection({ control }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { flex: 1 },
+});

@@ -16,8 +16,8 @@ export function FloatingHeader({ isSolid, title, trailing }) {
     <View style={[styles.header, { paddingTop: insets.top }]}>
       {/* Keeps the status bar legible over any photo. */}
       <LinearGradient
-        colors={[`${colors.background}b3`, `${colors.background}00`]}
-        style={[styles.layer, { height: insets.top * 1.5 }]}
+        colors={[`${colors.background}99`, `${colors.background}00`]}
+        style={[styles.layer, { height: insets.top }]}
       />
       <Animated.View
         style={[

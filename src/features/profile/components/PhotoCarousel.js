@@ -28,7 +28,7 @@ export function PhotoCarousel({ photos, height }) {
               onPress={() => setViewedIndex(index)}
               style={styles.page}
             >
-              <RemoteImage image={photo} style={styles.page} />
+              <RemoteImage image={photo} contentPosition="top" style={styles.page} />
             </Touchable>
           </View>
         ))}

@@ -40,8 +40,8 @@ export function ProfileFields({ form }) {
         />
       )}
       <IntroSection control={control} onAppend={form.appendToIntro} />
-      <AboutSection control={control} />
       {eligibility === 'parent' && <FamilySection control={control} />}
+      <AboutSection control={control} />
       <Card title={t('profile.edit.hopesTitle')} subtitle={t('profile.edit.hopesSubtitle')}>
         {['pastMarriageLessons', 'partnerHopes'].map((name) => (
           <ProfileTextField

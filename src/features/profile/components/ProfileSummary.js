@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Tag, VerifiedTag } from '../../../components/index.js';
+import { AppText, Icon, Tag, VerifiedTag } from '../../../components/index.js';
 import { useFormatters } from '../../../hooks/useFormatters.js';
 import { createThemedStyles, radii, spacing } from '../../../theme/index.js';
 
@@ -28,11 +28,16 @@ export function ProfileSummary({ member }) {
         <AppText variant="caption" color="textMuted">
           {t(`common.activity.${activity}`)}
         </AppText>
+        {member.likeState === 'received' && (
+          <>
+            <Icon name="heart" size={13} color="accent" style={styles.likeIcon} />
+            <AppText variant="captionStrong" color="accent">
+              {t('profile.detail.likesYou')}
+            </AppText>
+          </>
+        )}
       </View>
       <View style={[styles.wrappingRow, styles.tags]}>
-        {member.likeState === 'received' && (
-          <Tag icon="heart" label={t('profile.detail.likesYou')} />
-        )}
         <Tag tone="surface" icon="people" label={formatChildren(member)} />
         {marriageIntent && (
           <Tag
@@ -50,7 +55,7 @@ const useStyles = createThemedStyles((colors) => ({
   summary: { gap: 2 },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   name: { flexShrink: 1 },
-  activity: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 2 },
+  activity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, marginTop: 2 },
   activityDot: {
     width: 8,
     height: 8,
@@ -58,5 +63,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.inputBorder,
   },
   activeTodayDot: { backgroundColor: colors.success },
+  likeIcon: { marginLeft: 6 },
   tags: { marginTop: 10 },
 }));
