@@ -10,3 +10,15 @@ export function subscribeToAuthUser(apiClient, listener) {
 export function signOutUser(apiClient) {
   return signOut(apiClient.auth);
 }
+
+/** Runs `subscribe()` once Auth has a user, whose uid queries need. Returns an unsubscribe. */
+export function subscribeWhenSignedIn(apiClient, subscribe) {
+  let unsubscribe;
+  const stopWaiting = onAuthStateChanged(apiClient.auth, (user) => {
+    if (user) unsubscribe ??= subscribe();
+  });
+  return () => {
+    stopWaiting();
+    unsubscribe?.();
+  };
+}

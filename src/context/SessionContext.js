@@ -16,6 +16,12 @@ function getSessionStatus(scope, member, isUnreachable) {
   return member.onboardingStep === 'done' ? 'member' : 'onboarding';
 }
 
+// Only a member's cached lists are worth showing before Auth has confirmed the user.
+function getConfirmedStatus(scope, member, isUnreachable) {
+  const status = getSessionStatus(scope, member, isUnreachable);
+  return scope?.isAuthPending && status !== 'member' ? 'starting' : status;
+}
+
 export function SessionProvider({ children }) {
   const apiClient = useApiClient();
   const scope = useAuthScope();
@@ -24,7 +30,8 @@ export function SessionProvider({ children }) {
 
   const session = useMemo(
     () => ({
-      status: getSessionStatus(scope, member, isUnreachable),
+      status: getConfirmedStatus(scope, member, isUnreachable),
+      isAuthPending: Boolean(scope?.isAuthPending),
       authUser: scope?.authUser,
       member,
       memberStorage: scope?.memberStorage,

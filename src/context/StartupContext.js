@@ -1,4 +1,5 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { useSession } from './SessionContext.js';
 
 const STARTUP_TIMEOUT_MS = 4000;
 
@@ -6,15 +7,17 @@ const StartupContext = createContext(null);
 
 /** Lets badges and background listeners wait until the first search request has settled. */
 export function StartupProvider({ children }) {
-  const [isStartupComplete, setIsStartupComplete] = useState(false);
+  const { isAuthPending } = useSession();
+  const [hasSearchSettled, setHasSearchSettled] = useState(false);
+  const isStartupComplete = hasSearchSettled && !isAuthPending;
 
   useEffect(() => {
-    const timer = setTimeout(() => setIsStartupComplete(true), STARTUP_TIMEOUT_MS);
+    const timer = setTimeout(() => setHasSearchSettled(true), STARTUP_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, []);
 
   const value = useMemo(
-    () => ({ isStartupComplete, completeStartup: () => setIsStartupComplete(true) }),
+    () => ({ isStartupComplete, completeStartup: () => setHasSearchSettled(true) }),
     [isStartupComplete],
   );
   return <StartupContext value={value}>{children}</StartupContext>;

@@ -1,14 +1,35 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
+import * as v from 'valibot';
 import { subscribeToAuthUser } from '../api/session.js';
 import { openStorage } from '../storage/openStorage.js';
 import { startQueryPersistence } from '../storage/queryPersistence.js';
 import { useServices } from './ServicesContext.js';
 
+const AuthUserSchema = v.object({ uid: v.string(), email: v.string() });
+
+async function readLastAuthUser() {
+  return (await openStorage('session')).read('authUser', AuthUserSchema);
+}
+
+async function saveLastAuthUser(authUser) {
+  const storage = await openStorage('session');
+  await (authUser ? storage.write('authUser', authUser) : storage.destroy());
+}
+
+function eraseMemberCaches(memberStorage) {
+  return Promise.all([memberStorage.destroy(), Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
+
 async function openScope(authUser, queryClient) {
   const signUpStorage = await openStorage('signUp');
-  if (!authUser) return { authUser, signUpStorage };
+  if (!authUser) {
+    // A member who was deleted or removed while the app was closed starts signed out, with no
+    // transition to erase their data. The scope 'member' covers every member's entries.
+    await eraseMemberCaches(await openStorage('member'));
+    return { authUser, signUpStorage };
+  }
   const memberStorage = await openStorage(`member:${authUser.uid}`);
   queryClient.clear();
   const stopPersistence = await startQueryPersistence(queryClient, memberStorage);
@@ -18,17 +39,15 @@ async function openScope(authUser, queryClient) {
 async function eraseScope(scope, queryClient) {
   scope.stopPersistence();
   queryClient.clear();
-  await Promise.all([
-    scope.memberStorage.destroy(),
-    scope.signUpStorage.destroy(),
-    Image.clearMemoryCache(),
-    Image.clearDiskCache(),
-  ]);
+  await Promise.all([eraseMemberCaches(scope.memberStorage), scope.signUpStorage.destroy()]);
 }
 
 /**
  * Returns the Auth user with their storage and restored query cache, or null during start-up.
  * Whenever a user is signed out, for any reason, their data is erased from the phone.
+ *
+ * Auth reports a stored user only after a server response, which can take a minute. Until then
+ * this returns the last user's scope with `isAuthPending`, so that their cached lists can show.
  */
 export function useAuthScope() {
   const { apiClient, crashReporter } = useServices();
@@ -38,18 +57,30 @@ export function useAuthScope() {
   useEffect(() => {
     let currentScope = null;
     let signOutCount = 0;
-    let transitions = Promise.resolve();
+
+    async function openLastScope() {
+      const authUser = await readLastAuthUser();
+      if (!authUser) return;
+      currentScope = await openScope(authUser, queryClient);
+      setScope({ ...currentScope, signOutCount, isAuthPending: true });
+    }
 
     async function switchScope(authUser) {
+      if (authUser && authUser.uid === currentScope?.authUser?.uid) {
+        setScope({ ...currentScope, authUser, signOutCount });
+        return;
+      }
       if (currentScope?.authUser) {
         signOutCount += 1;
         setScope(null);
         await eraseScope(currentScope, queryClient);
       }
+      await saveLastAuthUser(authUser);
       currentScope = await openScope(authUser, queryClient);
       setScope({ ...currentScope, signOutCount });
     }
 
+    let transitions = openLastScope().catch(crashReporter.captureException);
     const unsubscribe = subscribeToAuthUser(apiClient, (authUser) => {
       // Chained, so that one user's data is erased before the next user's is opened.
       transitions = transitions

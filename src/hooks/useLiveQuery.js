@@ -1,12 +1,15 @@
 import { hashKey, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { subscribeWhenSignedIn } from '../api/session.js';
 import { subscribeWithRetry } from '../api/subscribeWithRetry.js';
+import { useApiClient } from '../context/ServicesContext.js';
 
 /**
  * Mirrors a Firestore listener into the persisted query cache, so its data is available offline.
  * `subscribe(onData, onError)` returns an unsubscribe, and runs again when `queryKey` changes.
  */
 export function useLiveQuery({ queryKey, subscribe, isEnabled = true }) {
+  const apiClient = useApiClient();
   const queryClient = useQueryClient();
   const queryHash = hashKey(queryKey);
   const { data, dataUpdatedAt } = useQuery({ queryKey, queryFn: skipToken });
@@ -27,8 +30,8 @@ export function useLiveQuery({ queryKey, subscribe, isEnabled = true }) {
 
   useEffect(() => {
     if (!isEnabled) return undefined;
-    return startListener();
-  }, [queryHash, isEnabled, restartCount]);
+    return subscribeWhenSignedIn(apiClient, () => startListener());
+  }, [apiClient, queryHash, isEnabled, restartCount]);
 
   return {
     data,

@@ -36,3 +36,15 @@ test('starts offline from the cached session, and drops the banner on reconnecti
   await app.goOnline();
   await app.waitForTextToDisappear(/^Offline/);
 });
+
+test('opens from the cache before Auth has responded, and listens once it has', async () => {
+  const app = await renderApp({ member });
+  await app.waitForStoredText(member.nickname);
+  const releaseLookup = app.holdOperation('lookUpAccount');
+
+  await app.restart();
+
+  await app.pressControl(app.t('common.tabs.Chats'));
+  releaseLookup();
+  await app.waitForText(app.t('chat.emptyTitle'));
+});

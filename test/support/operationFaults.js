@@ -1,7 +1,9 @@
-export const OPERATION_URL_PATTERN = /handle(Api|Upload)Request$|signInWithPassword/;
+export const OPERATION_URL_PATTERN =
+  /handle(Api|Upload)Request$|signInWithPassword|accounts:lookup/;
 
 function getOperationName(url, requestBody) {
   if (!OPERATION_URL_PATTERN.test(url)) return null;
+  if (url.includes('accounts:lookup')) return 'lookUpAccount';
   return url.includes('signInWithPassword') ? 'signIn' : JSON.parse(requestBody).data.operation;
 }
 
