@@ -9,6 +9,6 @@ await runOperatorCommand({
     await changeModeratorRole(context, { memberId, isModerator: !revoke });
     return revoke
       ? `Revoked the moderator role of ${email}.`
-      : `Granted the moderator role to ${email}. It applies from their next sign-in.`;
+      : `Granted the moderator role to ${email}.`;
   },
 });

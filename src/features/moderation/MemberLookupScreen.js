@@ -49,7 +49,7 @@ function MemberRow({ member, onPress }) {
   ]);
   return (
     <ListRow
-      leading={<Avatar photo={null} size={44} />}
+      leading={<Avatar photo={member.profilePhoto} />}
       title={birthDate ? formatNameAndAge(member) : nickname}
       subtitle={`${details}\n${t('moderation.lookup.joined', { date: formatDate(createdAt) })}`}
       trailing={

@@ -1,7 +1,8 @@
-const MINUTE_MS = 60_000;
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@hidamari/functions/domain/durations.js';
+
 const UNITS = [
-  ['days', 24 * 60 * MINUTE_MS],
-  ['hours', 60 * MINUTE_MS],
+  ['days', DAY_MS],
+  ['hours', HOUR_MS],
   ['minutes', MINUTE_MS],
 ];
 

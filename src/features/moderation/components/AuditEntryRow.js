@@ -19,7 +19,7 @@ export function AuditEntryRow({ entry, isTargetHidden = false, onPress }) {
       t('moderation.audit.target', {
         nickname: targetNickname ?? t('moderation.audit.deletedMember'),
       }),
-    joinDetails((details.fields ?? []).map((fieldName) => t(`profile.fields.${fieldName}`))),
+    joinDetails((details.fields ?? []).map((fieldName) => t(`moderation.fields.${fieldName}`))),
     reason && t('moderation.audit.reason', { reason: formatReviewReason(reason) }),
     joinDetails([
       `${formatDay(createdAt)} ${formatTime(createdAt)}`,

@@ -1,7 +1,7 @@
 import { PROFILE_TEXT_FIELDS } from '@hidamari/functions/domain/enums.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Button, Card, IconButton } from '../../../components/index.js';
+import { AppText, Card, Chip, IconButton } from '../../../components/index.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { createThemedStyles, spacing } from '../../../theme/index.js';
 import { createAction } from '../moderatorActions.js';
@@ -29,14 +29,12 @@ function PhotoGrid({ photos, onTakeDown }) {
             {t(`moderation.photos.reviews.${review}`)}
           </AppText>
           {onTakeDown && review !== 'rejected' && (
-            <Button
-              isCompact
-              variant="secondary"
+            <Chip
+              isTinted
               label={t('moderation.actions.takeDownPhoto.label')}
               aria-label={t('moderation.member.takeDownPhoto', { position: index + 1 })}
               isDisabled={!isOnline}
               onPress={() => onTakeDown(id)}
-              style={styles.takeDown}
             />
           )}
         </View>
@@ -49,7 +47,7 @@ function ProfileText({ fieldName, text, onClear }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const label = t(`profile.fields.${fieldName}`);
+  const label = t(`moderation.fields.${fieldName}`);
   return (
     <View style={styles.field}>
       <View style={styles.texts}>
@@ -80,7 +78,7 @@ export function ProfileEvidence({ member, profile, photos, onStartAction }) {
     onStartAction(createAction('takeDownPhoto', member.nickname, { photoId }));
   const clearField = (fieldName) =>
     onStartAction(
-      createAction('clearProfileText', t(`profile.fields.${fieldName}`), {
+      createAction('clearProfileText', t(`moderation.fields.${fieldName}`), {
         memberId: member.id,
         fields: [fieldName],
       }),
@@ -108,9 +106,8 @@ export function ProfileEvidence({ member, profile, photos, onStartAction }) {
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: spacing.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  cell: { width: '31%', minWidth: 98, gap: 6 },
+  cell: { width: '31%', minWidth: 98, gap: spacing.xs },
   photo: { aspectRatio: 8 / 9 },
-  takeDown: { paddingHorizontal: spacing.xs },
   field: {
     flexDirection: 'row',
     gap: spacing.md,

@@ -4,14 +4,15 @@ import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText, Button, ListRow, Notice, Sheet, TextField } from '../../../components/index.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { spacing, useTheme } from '../../../theme/index.js';
 
 const WRITTEN_REASON_CODE = 'other';
+const SUSPENDING_REASON_CODE = 'underAge';
 
-function ReasonForm({ action, isOpen, pendingReasonCode, onSubmit, onClose }) {
+function ReasonForm({ action, resolvedCount, isOpen, pendingReasonCode, onSubmit, onClose }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
@@ -22,7 +23,7 @@ function ReasonForm({ action, isOpen, pendingReasonCode, onSubmit, onClose }) {
   });
 
   // A note survives a failure or a closed sheet, but never carries over to another decision.
-  const decisionKey = JSON.stringify([name, action.input]);
+  const decisionKey = JSON.stringify([name, action.input, resolvedCount]);
   useEffect(() => reset(), [decisionKey, reset]);
 
   function submitReason(code) {
@@ -55,21 +56,27 @@ function ReasonForm({ action, isOpen, pendingReasonCode, onSubmit, onClose }) {
       <AppText variant="label" color="textMuted" role="heading" style={styles.heading}>
         {t('moderation.reason.choose')}
       </AppText>
-      {reasonCodes
-        .filter((code) => code !== WRITTEN_REASON_CODE)
-        .map((code) => (
-          <ListRow
-            key={code}
-            title={t(`common.reviewReasons.${code}`)}
-            trailing={
-              code === pendingReasonCode ? <ActivityIndicator color={colors.accent} /> : null
-            }
-            isDestructive={isDestructive}
-            isDisabled={!isOnline}
-            onPress={() => submitReason(code)}
-            style={styles.preset}
-          />
-        ))}
+      <View style={styles.presets}>
+        {' '}
+        {reasonCodes
+          .filter((code) => code !== WRITTEN_REASON_CODE)
+          .map((code) => (
+            <ListRow
+              key={code}
+              title={t(`common.reviewReasons.${code}`)}
+              subtitle={
+                code === SUSPENDING_REASON_CODE ? t('moderation.reason.suspends') : undefined
+              }
+              trailing={
+                code === pendingReasonCode ? <ActivityIndicator color={colors.accent} /> : null
+              }
+              isDestructive={isDestructive || code === SUSPENDING_REASON_CODE}
+              isDisabled={!isOnline}
+              onPress={() => submitReason(code)}
+              style={styles.preset}
+            />
+          ))}
+      </View>
       <TextField
         control={control}
         name="note"
@@ -90,6 +97,7 @@ export function ReasonSheet(sheetProps) {
 
 const styles = StyleSheet.create({
   heading: { marginTop: spacing.xs },
+  presets: { gap: spacing.sm, marginBottom: spacing.sm },
   preset: { minHeight: 48, paddingVertical: spacing.md },
   note: { minHeight: 68 },
 });

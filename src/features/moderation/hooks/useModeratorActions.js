@@ -25,6 +25,7 @@ export function useModeratorActions({ staleQueryKey = queryKeys.moderation, onRe
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const [reasonPrompt, setReasonPrompt] = useState({ action: null, isOpen: false });
+  const [resolvedCount, setResolvedCount] = useState(0);
   const closeReasonSheet = () => setReasonPrompt((prompt) => ({ ...prompt, isOpen: false }));
   const getText = ({ name, subjectName }, textName) =>
     t(`moderation.actions.${name}.${textName}`, { name: subjectName });
@@ -32,6 +33,7 @@ export function useModeratorActions({ staleQueryKey = queryKeys.moderation, onRe
   async function resolveAction(action, message, tone) {
     await queryClient.invalidateQueries({ queryKey: staleQueryKey });
     closeReasonSheet();
+    setResolvedCount((count) => count + 1);
     showToast(message, tone);
     onResolved?.(action);
   }
@@ -70,6 +72,7 @@ export function useModeratorActions({ staleQueryKey = queryKeys.moderation, onRe
     pendingActionName: pendingRequest?.action.name,
     reasonSheetProps: {
       ...reasonPrompt,
+      resolvedCount,
       pendingReasonCode: pendingRequest?.reason?.code,
       onSubmit: (reason) => mutation.mutate({ action: reasonPrompt.action, reason }),
       onClose: closeReasonSheet,

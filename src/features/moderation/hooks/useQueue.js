@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { usePagedOperation } from '../../../hooks/usePagedOperation.js';
 import { queryKeys } from '../../../storage/queryKeys.js';
@@ -27,7 +28,6 @@ export function useQueue(queueName) {
     operation,
     select: (data) => summarizePages(data, summarizeItem),
     refetchOnWindowFocus: true,
-    refetchInterval: selection.id ? REFETCH_INTERVAL_MS : POLLING_INTERVAL_MS,
   });
   const items = useMemo(
     () => list.items.map((item) => omitResolved(item, resolvedIds)).filter(Boolean),
@@ -39,12 +39,19 @@ export function useQueue(queueName) {
   const id = item?.id ?? null;
   if (id !== selection.id || index !== selection.index) setSelection({ id, index });
 
-  const { hasNextPage, isFetching, isError, fetchNextPage } = list.query;
+  const { hasNextPage, isFetching, isError, fetchNextPage, refetch } = list.query;
   const shouldPrefetch =
     hasNextPage && !isFetching && !isError && items.length - index <= PREFETCH_ITEM_COUNT;
   useEffect(() => {
     if (shouldPrefetch) fetchNextPage();
   }, [shouldPrefetch, fetchNextPage]);
+
+  // Not `refetchInterval`, which every next page restarts, letting the first page's URLs expire.
+  const intervalMs = item ? REFETCH_INTERVAL_MS : POLLING_INTERVAL_MS;
+  useEffect(() => {
+    const timer = setInterval(() => focusManager.isFocused() && refetch(), intervalMs);
+    return () => clearInterval(timer);
+  }, [intervalMs, refetch]);
 
   function markResolved(ids) {
     const newResolvedIds = [...resolvedIds, ...ids];

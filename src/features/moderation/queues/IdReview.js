@@ -38,7 +38,6 @@ export function IdReview({ item, header, onReload }) {
         <EvidenceImage
           images={images}
           label={documentName}
-          contentFit="contain"
           onReload={onReload}
           style={styles.document}
         />

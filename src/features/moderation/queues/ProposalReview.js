@@ -37,7 +37,6 @@ export function ProposalReview({ item, header }) {
           onPress={openEditor}
         />
       </Card>
-      <Notice icon="eye-outline" message={t('moderation.proposals.guideline')} />
       {similarCommunities.length > 0 && (
         <RowGroup title={t('moderation.proposals.similar')}>
           {similarCommunities.map((community) => (
@@ -45,12 +44,13 @@ export function ProposalReview({ item, header }) {
           ))}
         </RowGroup>
       )}
+      <Notice icon="eye-outline" message={t('moderation.proposals.guideline')} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  cover: { height: 132, borderRadius: radii.input },
+  cover: { height: 112, borderRadius: radii.input },
   category: { alignSelf: 'flex-start' },
 });
