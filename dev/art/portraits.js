@@ -11,6 +11,7 @@ const HAIR_VARIANTS_BY_GENDER = {
 };
 const EYE_VARIANTS = ['23', '04', '06', '08', '11', '21'];
 const MOUTH_VARIANTS = ['03', '01', '02', '04', '06'];
+const GLASSES_VARIANTS = ['01', '03', '04'];
 const HAIR_COLORS = ['3b2a26', '211c1e', '5b3a29', '2e2528', '75503a'];
 const SKIN_COLORS = ['ffe3cd', 'fbd9bd', 'f3cba9'];
 const CLOTHING_COLORS_BY_GENDER = {
@@ -42,6 +43,7 @@ function createFaceSvg({ gender, variantIndex, skinColor }) {
     eyebrows: ['variant07'],
     head: ['variant04'],
     beard: ['variant01'],
+    glasses: [`variant${selectCyclically(GLASSES_VARIANTS, featureIndex)}`],
     hairColor: [selectCyclically(HAIR_COLORS, featureIndex)],
     skinColor: [skinColor],
     beardProbability: isMale && variantIndex % 3 === 0 ? 100 : 0,

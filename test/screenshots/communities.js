@@ -27,7 +27,7 @@ const MEMBER_ROW_TEXT = /, \d\d$|\d\d歳$/;
 async function openCommunities({ openApp, t }, member) {
   const app = await openApp({ member });
   await app.pressControl(t('common.tabs.Communities'));
-  await app.waitForText(/\d( members?|人)$/);
+  await app.waitForText(/\d( members?|人が参加)$/);
   return app;
 }
 
@@ -181,6 +181,16 @@ export default [
       await app.pressControl(t('communities.proposal.ownTitle'));
       await app.waitForText(t('communities.proposal.emptyTitle'));
       await app.capture('own-proposals-empty');
+    },
+  },
+  {
+    name: 'picker',
+    async run({ openApp, t, language }) {
+      const app = await openApp({ member: TEST_LOGINS.woman });
+      await app.pressControl(t('search.filters'));
+      await app.pressControl(t('search.filterGroups.community'));
+      await app.waitForText(TEXTS_BY_LANGUAGE[language].picnics);
+      await app.capture('picker');
     },
   },
   {

@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
   overview: { gap: spacing.md },
   titles: { gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
-  action: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.md },
+  action: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.sm },
 });

@@ -6,12 +6,12 @@ import { CommunityThumbnail } from './CommunityCover.js';
 /** A row that opens the community. Other props go to ListRow. */
 export function CommunityRow({ community, thumbnailSize, ...rowProps }) {
   const navigation = useNavigation();
-  const { formatName, formatSummary } = useCommunityLabels();
+  const { formatName, formatMemberCount } = useCommunityLabels();
   return (
     <ListRow
       leading={<CommunityThumbnail cover={community.cover} size={thumbnailSize} />}
       title={formatName(community)}
-      subtitle={formatSummary(community)}
+      subtitle={formatMemberCount(community.memberCount)}
       onPress={() => navigation.push('CommunityDetail', { communityId: community.id })}
       {...rowProps}
     />

@@ -6,12 +6,14 @@ import { View } from 'react-native';
 import { Art, Field, Icon, Touchable } from '../../../components/index.js';
 import { createThemedStyles, GRADIENTS, radii, sizes, spacing } from '../../../theme/index.js';
 
-// Both divide the number of pictures and of colours, so that every row is full.
-const WIDE_COLUMN_COUNT = 6;
-const NARROW_COLUMN_COUNT = 3;
+// Each count divides its number of options, so that every row is full.
+const WIDE_COLUMN_COUNTS = { colour: 6, picture: 6 };
+const NARROW_COLUMN_COUNTS = { colour: 3, picture: 4 };
 
-function CoverOption({ label, isSelected, onPress, width, children }) {
+function CoverOption({ label, isSelected, onPress, columnCount, children }) {
   const styles = useStyles();
+  // Rounded down, or a rounding error could wrap the last column.
+  const width = `${Math.floor(1000 / columnCount) / 10}%`;
   return (
     <Touchable
       role="radio"
@@ -30,9 +32,9 @@ export function CoverPicker({ value, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isNarrow, setIsNarrow] = useState(false);
-  const optionWidth = `${Math.floor(1000 / (isNarrow ? NARROW_COLUMN_COUNT : WIDE_COLUMN_COUNT)) / 10}%`;
+  const columnCounts = isNarrow ? NARROW_COLUMN_COUNTS : WIDE_COLUMN_COUNTS;
   const handleLayout = ({ nativeEvent }) =>
-    setIsNarrow(nativeEvent.layout.width < WIDE_COLUMN_COUNT * sizes.touchTarget);
+    setIsNarrow(nativeEvent.layout.width < WIDE_COLUMN_COUNTS.picture * sizes.touchTarget);
 
   return (
     <View style={styles.picker} onLayout={handleLayout}>
@@ -42,7 +44,7 @@ export function CoverPicker({ value, onChange }) {
             <CoverOption
               key={gradientColors[0]}
               label={t(`communities.cover.colours.${gradientIndex}`)}
-              width={optionWidth}
+              columnCount={columnCounts.colour}
               isSelected={gradientIndex === value.gradientIndex}
               onPress={() => onChange({ ...value, gradientIndex })}
             >
@@ -61,7 +63,7 @@ export function CoverPicker({ value, onChange }) {
             <CoverOption
               key={art}
               label={t(`communities.cover.pictures.${art}`)}
-              width={optionWidth}
+              columnCount={columnCounts.picture}
               isSelected={art === value.art}
               onPress={() => onChange({ ...value, art })}
             >
