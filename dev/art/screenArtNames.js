@@ -2,12 +2,15 @@
 // the catalog. Run `npm run art` after changing either.
 export const SCREEN_ART_NAMES = [
   'bell',
+  'bouquet',
+  'broom',
   'bust-in-silhouette',
   'camera',
   'check-mark-button',
   'cloud-with-rain',
   'dove',
   'envelope',
+  'handshake',
   'hot-beverage',
   'hourglass-not-done',
   'identification-card',
@@ -19,6 +22,7 @@ export const SCREEN_ART_NAMES = [
   'magnifying-glass-tilted-left',
   'party-popper',
   'people-hugging',
+  'purse',
   'satellite-antenna',
   'seedling',
   'shield',

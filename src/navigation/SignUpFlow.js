@@ -12,6 +12,7 @@ import { SignUpDraftProvider } from '../features/onboarding/SignUpDraftContext.j
 import { listRouteHistory, REGISTRATION_ROUTE_NAMES } from '../features/onboarding/steps.js';
 import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen.js';
 import { DeletionConfirmationScreen } from '../features/settings/DeletionConfirmationScreen.js';
+import { HelpScreen } from '../features/settings/HelpScreen.js';
 import { FlowNavigator } from './FlowNavigator.js';
 
 const REGISTRATION_SCREENS = {
@@ -25,6 +26,7 @@ const SIGNED_OUT_SCREENS = {
   Welcome: WelcomeScreen,
   SignIn: SignInScreen,
   ForgotPassword: ForgotPasswordScreen,
+  Help: HelpScreen,
   ...REGISTRATION_SCREENS,
 };
 

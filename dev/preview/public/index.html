@@ -35,6 +35,10 @@
       textarea {
         field-sizing: content;
       }
+      /* react-native-web ignores `thumbColor` while a Switch is on or disabled. */
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
       /* The safe area provider reads its insets from this element's padding. */
       body > div[style*='safe-area-inset'] {
         padding: 47px 0 34px !important;

@@ -19,6 +19,7 @@ import {
 } from '../../components/index.js';
 import { useApiClient } from '../../context/ServicesContext.js';
 import { useSignUpDraft } from '../onboarding/SignUpDraftContext.js';
+import { HelpButton } from '../settings/components/HelpButton.js';
 
 export function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -51,7 +52,7 @@ export function SignInScreen({ navigation, route }) {
 
   return (
     <Screen
-      header={<ScreenHeader />}
+      header={<ScreenHeader trailing={<HelpButton />} />}
       footer={
         <SubmitFooter
           label={t('auth.signIn.title')}

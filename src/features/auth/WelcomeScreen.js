@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Button, Logo, Screen, Tag } from '../../components/index.js';
-import { spacing, useTheme } from '../../theme/index.js';
+import { sizes, spacing, useTheme } from '../../theme/index.js';
+import { HelpButton } from '../settings/components/HelpButton.js';
 import { WelcomeArt } from './components/WelcomeArt.js';
 
 export function WelcomeScreen({ navigation }) {
@@ -34,6 +35,7 @@ export function WelcomeScreen({ navigation }) {
         <AppText variant="heading" style={styles.appName}>
           {t('common.appName')}
         </AppText>
+        <HelpButton variant="plain" style={styles.help} />
       </View>
       <WelcomeArt />
       <View style={styles.pitch}>
@@ -56,7 +58,14 @@ export function WelcomeScreen({ navigation }) {
 const styles = StyleSheet.create({
   content: { justifyContent: 'space-evenly', paddingBottom: spacing.md },
   gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: '72%' },
-  brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 10 },
+  help: { position: 'absolute', right: 0 },
+  brand: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 10,
+  },
   appName: { fontSize: 24, lineHeight: 32 },
   pitch: { gap: spacing.md },
   eligibility: { alignSelf: 'center', maxWidth: 320 },

@@ -1,6 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Sheet, StateView, SubmitFooter, Tag } from '../../../components/index.js';
+import {
+  Button,
+  Checkbox,
+  Notice,
+  Sheet,
+  StateView,
+  SubmitFooter,
+  Tag,
+} from '../../../components/index.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { useReport } from '../hooks/useReport.js';
 import { ReportForm } from './ReportForm.js';
@@ -27,12 +36,25 @@ export function ReportSheet({ isOpen, onClose, member, matchId, onBlocked }) {
   const footer = report.isSent ? (
     <Button label={t('common.done')} onPress={handleClose} />
   ) : (
-    <SubmitFooter
-      label={t('safety.report.submit')}
-      error={report.error}
-      isBusy={report.isSending}
-      onSubmit={report.submitReport}
-    />
+    <>
+      <Controller
+        control={report.control}
+        name="shouldBlock"
+        render={({ field }) => (
+          <Checkbox
+            label={t('safety.report.alsoBlock', { nickname })}
+            isChecked={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <SubmitFooter
+        label={t('safety.report.submit')}
+        error={report.error}
+        isBusy={report.isSending}
+        onSubmit={report.submitReport}
+      />
+    </>
   );
 
   return (
