@@ -34,6 +34,7 @@ const SERVER_ONLY_DOCUMENTS = Object.fromEntries(
     'idSubmissions',
     'communityProposals',
     'adSlots',
+    'adRotation',
     'memberSearchIndex',
     'media',
     'receipts',
@@ -42,6 +43,7 @@ const SERVER_ONLY_DOCUMENTS = Object.fromEntries(
     'bannedEmails',
     'erasures',
     'fileCleanups',
+    'retiredUploadIds',
   ].map((collectionName) => [`${collectionName}/owner`, { userId: 'owner', fromId: 'owner' }]),
 );
 const ALL_DOCUMENTS = {

@@ -7,7 +7,7 @@ import { documentIdSchema } from '../../domain/schemas/common.js';
 import { parseInput } from '../api/parseInput.js';
 import { normalizeImage } from '../media/normalizeImage.js';
 import { storeFiles } from '../media/storeFiles.js';
-import { createActiveAdSlotsQuery, MAX_ACTIVE_AD_SLOT_COUNT } from './listActiveAds.js';
+import { getAdRotationReference, MAX_ACTIVE_AD_SLOT_COUNT } from './listActiveAds.js';
 
 const MAX_TITLE_LENGTH = 60;
 const MAX_BODY_LENGTH = 160;
@@ -42,13 +42,19 @@ function getAdSlotReference(firestore, slotId) {
   return firestore.collection('adSlots').doc(parseInput(documentIdSchema, slotId));
 }
 
-async function assertActiveSlotAvailable(firestore, transaction) {
-  const { size: activeSlotCount } = await transaction.get(createActiveAdSlotsQuery(firestore));
-  if (activeSlotCount < MAX_ACTIVE_AD_SLOT_COUNT) return;
-  throw new OperationError(
-    'invalidInput',
-    `activeSlotCount must be at most ${MAX_ACTIVE_AD_SLOT_COUNT}; deactivate a slot first`,
-  );
+/** Writes the slot, and adds it to or removes it from the rotation. */
+async function writeAdSlot(transaction, reference, slot) {
+  const rotationReference = getAdRotationReference(reference.firestore);
+  const slotsById = (await transaction.get(rotationReference)).data() ?? {};
+  if (slot.active) slotsById[reference.id] = slot;
+  else delete slotsById[reference.id];
+  if (Object.keys(slotsById).length > MAX_ACTIVE_AD_SLOT_COUNT) {
+    throw new OperationError(
+      'invalidInput',
+      `activeSlotCount must be at most ${MAX_ACTIVE_AD_SLOT_COUNT}; deactivate a slot first`,
+    );
+  }
+  transaction.set(reference, slot).set(rotationReference, slotsById);
 }
 
 async function readAdSlot(reference, transaction) {
@@ -69,15 +75,12 @@ export async function createAdSlot(context, { imageBuffer, ...input }) {
 
   const image = await normalizeImage(imageBuffer);
   const imageKey = `ads/${slotId}`;
+  const slot = { ...fields, imageKey, thumbhash: image.thumbhash, active: true };
   await storeFiles(context, {
     buffersByKey: { [imageKey]: image.imageBuffer },
     documentReference,
     createDocument: () =>
-      firestore.runTransaction(async (transaction) => {
-        await assertActiveSlotAvailable(firestore, transaction);
-        const slot = { ...fields, imageKey, thumbhash: image.thumbhash, active: true };
-        transaction.create(documentReference, slot);
-      }),
+      firestore.runTransaction((transaction) => writeAdSlot(transaction, documentReference, slot)),
   });
   return slotId;
 }
@@ -86,13 +89,13 @@ export async function setAdSlotActive({ firestore }, slotId, active) {
   const reference = getAdSlotReference(firestore, slotId);
   await firestore.runTransaction(async (transaction) => {
     const slot = await readAdSlot(reference, transaction);
-    if (active && !slot.active) await assertActiveSlotAvailable(firestore, transaction);
-    transaction.update(reference, { active });
+    await writeAdSlot(transaction, reference, { ...slot, active });
   });
 }
 
 export async function deleteAdSlot({ firestore, mediaStore }, slotId) {
   const reference = getAdSlotReference(firestore, slotId);
+  await setAdSlotActive({ firestore }, slotId, false);
   await mediaStore.remove((await readAdSlot(reference)).imageKey);
   await reference.delete();
 }

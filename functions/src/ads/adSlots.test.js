@@ -63,6 +63,7 @@ test('deletes a slot with its image', async () => {
 
   expect(await listAdSlots(server)).toEqual([]);
   expect(server.mediaStore.listKeys()).toEqual([]);
+  expect(await listServedAds()).toEqual([]);
 });
 
 test('names a slot id that does not exist', async () => {
