@@ -184,10 +184,15 @@ service cloud.firestore {
             && message.readerIds == [request.auth.uid];
         }
 
+        // The recipient can read the id, and it is not masked.
+        function isUuid(value) {
+          return value.matches('(?i)[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}');
+        }
+
         allow read: if request.auth != null && request.auth.uid in resource.data.readerIds;
         // The sending transaction first looks for an earlier attempt with the same id.
         allow get: if resource == null && isMatchMember(getMatch());
-        allow create: if isPendingMessage(request.resource.data)
+        allow create: if isUuid(messageId) && isPendingMessage(request.resource.data)
           && canSendMessage(getCallerUser(), getMatch());
       }
     }

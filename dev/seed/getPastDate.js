@@ -1,4 +1,4 @@
-const HOUR_MS = 60 * 60 * 1000;
+import { HOUR_MS } from '@hidamari/functions/domain/durations.js';
 
 export function getPastDate(hourCount) {
   return new Date(Date.now() - hourCount * HOUR_MS);

@@ -21,7 +21,7 @@ export function splitSearchTerms(text) {
 }
 
 /** A Latin term must start a word, or "art" would match "partner". Japanese has no word breaks. */
-export function includesSearchTerm(terms, searchTerm) {
+function includesSearchTerm(terms, searchTerm) {
   return LATIN_TERM.test(searchTerm)
     ? terms.some((term) => term.startsWith(searchTerm))
     : terms.some((term) => term.includes(searchTerm));

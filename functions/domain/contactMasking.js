@@ -25,6 +25,8 @@ const LINE_ID = String.raw`(@?[a-z0-9_][a-z0-9._-]{2,30}[a-z0-9_])`;
 const LINE_ID_PATTERN = new RegExp(LINE_LABEL + ID_LABEL + CONNECTOR + LINE_ID, 'gi');
 const ASSIGNING_CONNECTOR_PATTERN = /[:=>→⇒➡「『【】はが]|is/i;
 const HANDLE_PATTERN = /^@|^[A-Za-z].*(?:[\d_]|\.[a-z])/;
+const COMMON_WORD_PATTERN =
+  /^(?:please|thanks|sorry|what|which|later|again|soon|first|sometime|someday|okay|secret|private)$/i;
 
 const WIDTH_VARIANT_PATTERN = /[\u2460-\u24ff\u3000\ufe50-\ufe6b\uff01-\uff9d]/g;
 
@@ -43,6 +45,7 @@ function findPatternRanges(text, pattern) {
 /** Separates "LINE ID aoichan" and "line aoi_123" from "bottom line: kindness" and other prose. */
 function isLineId(match) {
   const [, lineLabel, idLabel, connector, lineId] = match;
+  if (COMMON_WORD_PATTERN.test(lineId)) return false;
   const isHandle = HANDLE_PATTERN.test(lineId);
   const isAssigned = ASSIGNING_CONNECTOR_PATTERN.test(connector);
   if (idLabel) {

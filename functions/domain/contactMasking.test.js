@@ -21,6 +21,14 @@ const PHONE_NUMBERS = [
   '090 12 34 56 78',
   '⓪⑨⓪①②③④⑤⑥⑦⑧',
   '〇九〇一二三四五六七八',
+  '○九○ 1234 5678',
+  '零九零一二三四五六七八',
+  'O9O-1234-5678',
+  'ぜろきゅうぜろいちにさんよんごろくななはち',
+  'ゼロキュウゼロ・イチニーサンヨン・ゴーロクシチハチ',
+  'ぜろきゅうぜろ-1234-5678',
+  '090の いちにさんよん 5678',
+  'Zero nine zero one two three four five six seven eight',
   '+81 90 1234 5678',
   '＋８１９０１２３４５６７８',
   '+81 (0)90-1234-5678',
@@ -91,6 +99,10 @@ describe('maskContactDetails', () => {
     'The bottom line: kindness matters',
     'Finish line: 10km',
     'Could I have your LINE ID please',
+    'LINE ID please',
+    'Your LINE ID is what?',
+    'まるいしごとに、さんにんでいくしかない',
+    '05/01に05/02、05/03',
     'Drop me a line anytime.Thanks',
     'LINEは2027-03-14から使います',
     'See you @ 10.30',
@@ -102,6 +114,13 @@ describe('maskContactDetails', () => {
   test('masks a phone number that is followed by a character used as a unit', () => {
     expect(maskContactDetails('090-1234-5678月曜なら')).toBe(`${CONTACT_MASK}月曜なら`);
   });
+
+  test.each(['ぜろきゅうぜろいちにさんよんごろくななはち', '+1 415 555 0134', '090-1234-5678'])(
+    'keeps the particle に on both sides of %s',
+    (phoneNumber) => {
+      expect(maskContactDetails(`夜に${phoneNumber}にしてね`)).toBe(`夜に${CONTACT_MASK}にしてね`);
+    },
+  );
 
   test('masks each of several contact details', () => {
     expect(maskContactDetails('090-1234-5678 080-1111-2222 / a@example.com')).toBe(
@@ -185,8 +204,11 @@ describe('maskContactDetails', () => {
   });
 
   // Quadratic matching would exceed the test timeout at this length.
-  test.each(['a', '1', '0 ', 'a@', 'a.', 'line '])('handles 400,000 repetitions of %j', (unit) => {
-    const text = unit.repeat(400_000);
-    expect(maskContactDetails(text) === text).toBe(true);
-  });
+  test.each(['a', '1', '0 ', 'a@', 'a.', 'line ', 'ぜろ'])(
+    'handles 400,000 repetitions of %j',
+    (unit) => {
+      const text = unit.repeat(400_000);
+      expect(maskContactDetails(text) === text).toBe(true);
+    },
+  );
 });

@@ -1,6 +1,7 @@
+import { DAY_MS, HOUR_MS } from './durations.js';
+
 // Japan has no daylight saving time, so a fixed offset is exact and needs no Intl support.
-export const JST_OFFSET_MS = 9 * 60 * 60 * 1000;
-export const DAY_MS = 24 * 60 * 60 * 1000;
+export const JST_OFFSET_MS = 9 * HOUR_MS;
 
 /** Returns the calendar date of `instant` in Japan as `YYYY-MM-DD`. */
 export function formatDateInJst(instant) {

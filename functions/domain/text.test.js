@@ -1,4 +1,4 @@
-import { createExcerpt, normalizeSearchText } from './text.js';
+import { createExcerpt, isBlankText, normalizeSearchText } from './text.js';
 
 describe('normalizeSearchText', () => {
   test.each([
@@ -19,4 +19,8 @@ describe('createExcerpt', () => {
   test('truncates without splitting a surrogate pair', () => {
     expect(createExcerpt('a😀😀', 2)).toBe('a😀…');
   });
+});
+
+test.each(['\u3164', '\u2800', '\u2066\u2069'])('isBlankText counts %j as blank', (text) => {
+  expect(isBlankText(text)).toBe(true);
 });

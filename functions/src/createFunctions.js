@@ -63,11 +63,11 @@ export function createFunctions({ createServices, secrets = [] }) {
       ({ params }) => syncMemberSearchIndex(createContext(), params.memberId),
     ),
 
-    // Authentication deletion events exist only for first-generation functions.
+    // A first-generation trigger, which limits the runtime in firebase.json to nodejs22.
     handleAuthUserDeleted: selectV1Region(FUNCTIONS_REGION)
       .runWith({ secrets, failurePolicy: true, timeoutSeconds: LONG_TIMEOUT_SECONDS })
       .auth.user()
-      .onDelete(({ uid }) => eraseMember(createContext(), uid)),
+      .onDelete(({ uid, email }) => eraseMember(createContext(), uid, email)),
 
     runMaintenance: onSchedule(
       { ...options, schedule: 'every 15 minutes', timeoutSeconds: LONG_TIMEOUT_SECONDS },

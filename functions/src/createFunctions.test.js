@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 
 // A child process, because the question is what Node itself loads for the production entry.
@@ -11,6 +12,8 @@ const INSPECTION_SCRIPT = `
     isSharpLoaded: loadedPaths.some((path) => path.includes('sharp')),
   }));
 `;
+
+const readJson = async (path) => JSON.parse(await readFile(path, 'utf8'));
 
 let entry;
 
@@ -45,4 +48,17 @@ test('exports the seven functions in asia-northeast1, each with the app secret',
 
 test('does not load sharp at start', () => {
   expect(entry.isSharpLoaded).toBe(false);
+});
+
+test('deploys on nodejs22, the newest runtime of its first-generation function', async () => {
+  expect(entry.endpoints.map(({ platform }) => platform)).toContain('gcfv1');
+  expect((await readJson('firebase.json')).functions.runtime).toBe('nodejs22');
+});
+
+// To update it, run `npm install --package-lock-only --workspaces=false` in functions/.
+test('the deployed lockfile matches package.json', async () => {
+  const { dependencies } = await readJson('functions/package.json');
+  const { packages } = await readJson('functions/package-lock.json');
+
+  expect(packages[''].dependencies).toEqual(dependencies);
 });

@@ -67,6 +67,14 @@ describe('creating a message', () => {
     expect(await getCreateVerdict('sender', overrides)).toBe('denied');
   });
 
+  test.each(['090-1234-5678', 'LINE-aoi-00000000-0000-4000-8000-000000000000'])(
+    'denies the id %s',
+    async (messageId) => {
+      const request = setDoc(getMessageRef('sender', messageId), createMessage());
+      expect(await getRulesVerdict(request)).toBe('denied');
+    },
+  );
+
   test('denies an entitled member outside the match', async () => {
     expect(await getCreateVerdict('other', { senderId: 'other' })).toBe('denied');
   });

@@ -22,6 +22,7 @@ import {
   createModerator,
   joinNewCommunity,
   reportMember,
+  SANCTION_REASON,
   signUpAgain,
   submitId,
 } from '../support/server/safetyFixtures.js';
@@ -202,6 +203,23 @@ test('the Auth trigger erases a member whose Auth record is already gone', async
   expect(await findMemberTraces(member)).toEqual([]);
 });
 
+test('deleting the Auth record does not escape the ban that an open report leads to', async () => {
+  const member = await server.createTestMember();
+  await reportMember(server, await server.createTestMember(), member);
+  await server.auth.deleteUser(member.uid);
+  await eraseMember(server.createContext(), member.uid, member.email);
+
+  await server.callOperation(await createModerator(server), 'decideReportCase', {
+    memberId: member.uid,
+    decision: 'removed',
+    reason: SANCTION_REASON,
+  });
+
+  await expect(signUpAgain(server, member.email)).rejects.toMatchObject({
+    errorCode: 'accountUnavailable',
+  });
+});
+
 test('late triggers and an old token recreate nothing', async () => {
   const { woman, man, matchId } = await createMatchedPair(server, {
     manFields: { nickname: NICKNAME },
@@ -242,6 +260,16 @@ describe('an interrupted deletion', () => {
       expect(await findMemberTraces(member)).toEqual([]);
     },
   );
+
+  test('refuses a new sign-up on the same Auth record, which maintenance would erase', async () => {
+    const member = await server.createTestMember();
+    jest.spyOn(server.auth, 'deleteUser').mockRejectedValueOnce(FAILURE);
+    await expect(deleteAccount(member)).rejects.toBe(FAILURE);
+
+    const signUp = server.callOperation(member, 'createMember', TEST_REGISTRATION);
+
+    await expect(signUp).rejects.toMatchObject({ errorCode: 'accountUnavailable' });
+  });
 
   test('after every second batch ends on retries, with exact counts', async () => {
     const { member, communityId } = await createLongTimeMember();

@@ -1,33 +1,18 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-
 import { createFakeServicesClient } from '../../dev/fakeServices/createFakeServicesClient.js';
 import { startFakeServices } from '../../dev/fakeServices/startFakeServices.js';
 import { createFakeMediaStore } from '../../dev/mediaStore.fake.js';
-import { createFirestoreMediaStore } from '../../functions/src/media/firestoreMediaStore.js';
+import { MINUTE_MS } from '../../functions/domain/durations.js';
 import { normalizeImage } from '../../functions/src/media/normalizeImage.js';
-import { serveMedia } from '../../functions/src/media/serveMedia.js';
 import { setUpTestServer } from '../support/server/createTestServer.js';
+import { startProductionMediaStore } from '../support/server/startProductionMediaStore.js';
 import { createNoiseImage } from '../support/server/testImages.js';
 
-const MINUTE_MS = 60 * 1000;
 const PHOTO_KEY = 'photos/owner/photo';
 const ID_IMAGE_KEY = 'id/owner/submission-document';
 const IMAGE = Buffer.from('image bytes');
 const server = setUpTestServer();
 
-async function startProductionStore() {
-  const httpServer = createServer((request, response) =>
-    serveMedia(server.createContext(), request, response),
-  ).listen(0, '127.0.0.1');
-  await once(httpServer, 'listening');
-  const { firestore, appSecret, getNow } = server;
-  const baseUrl = `http://127.0.0.1:${httpServer.address().port}/serveMedia`;
-  return {
-    mediaStore: createFirestoreMediaStore({ firestore, appSecret, baseUrl, getNow }),
-    stop: () => httpServer.close().closeAllConnections(),
-  };
-}
+const startProductionStore = () => startProductionMediaStore(server);
 
 async function startFakeStore() {
   const { port, stop } = await startFakeServices({ port: 0 });

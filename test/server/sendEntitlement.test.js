@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { DAY_MS } from '@hidamari/functions/domain/japanTime.js';
+import { DAY_MS } from '@hidamari/functions/domain/durations.js';
 import { doc, setDoc } from 'firebase/firestore';
 
 import { createPendingMessage } from '../support/rules/createPendingMessage.js';

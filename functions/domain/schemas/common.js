@@ -7,10 +7,18 @@ const MAX_CURSOR_LENGTH = 1024;
 /** A uid, uuid, slug or pair id. The pattern excludes '/', so it is always one path segment. */
 export const documentIdSchema = v.pipe(v.string(), v.regex(/^[A-Za-z0-9][\w-]{0,127}$/));
 
+/** An id that the phone chooses. Other members can see it, so it must not be free text. */
+export const uuidSchema = v.pipe(v.string(), v.uuid());
+
 export const cursorSchema = v.nullish(v.pipe(v.string(), v.maxLength(MAX_CURSOR_LENGTH)));
 export const emptyInputSchema = v.object({});
 export const pageInputSchema = v.object({ cursor: cursorSchema });
 export const memberInputSchema = v.object({ memberId: documentIdSchema });
+
+/** Checks the length before the items, so that a huge list cannot make as many issues. */
+export function createListSchema(itemSchema, maxLength, tooLongCode) {
+  return v.pipe(v.array(v.unknown()), v.maxLength(maxLength, tooLongCode), v.array(itemSchema));
+}
 
 /** Optional text: trimmed, and null when it is missing or blank. */
 export function createOptionalTextSchema(maxLength, tooLongCode) {

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { MAX_AGE, MAX_FILTER_PREFECTURE_COUNT, MIN_AGE } from '../limits.js';
 import { PREFECTURE_IDS } from '../prefectures.js';
-import { documentIdSchema } from './common.js';
+import { createListSchema, documentIdSchema } from './common.js';
 
 /** The last value stands for that many children or more. */
 export const CHILDREN_COUNT_FILTERS = [1, 2, 3];
@@ -19,9 +19,10 @@ export const searchFiltersSchema = v.pipe(
     minAge: v.nullish(ageSchema, MIN_AGE),
     maxAge: v.nullish(ageSchema, MAX_AGE),
     prefectures: v.nullish(
-      v.pipe(
-        v.array(v.picklist(PREFECTURE_IDS)),
-        v.maxLength(MAX_FILTER_PREFECTURE_COUNT, 'tooManyPrefectures'),
+      createListSchema(
+        v.picklist(PREFECTURE_IDS),
+        MAX_FILTER_PREFECTURE_COUNT,
+        'tooManyPrefectures',
       ),
       [],
     ),

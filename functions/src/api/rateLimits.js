@@ -1,7 +1,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/durations.js';
 import { OperationError } from '../../domain/errors.js';
-import { DAY_MS, JST_OFFSET_MS } from '../../domain/japanTime.js';
+import { JST_OFFSET_MS } from '../../domain/japanTime.js';
 import {
   ID_SUBMISSIONS_PER_DAY,
   MESSAGES_PER_MINUTE,
@@ -9,9 +10,6 @@ import {
   REPORTS_PER_DAY,
   UPLOADS_PER_HOUR,
 } from '../../domain/limits.js';
-
-const MINUTE_MS = 60 * 1000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 // Fixed windows, aligned so that a day starts at midnight in Japan.
 const RATE_LIMITS = {

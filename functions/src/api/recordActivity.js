@@ -1,7 +1,8 @@
+import { MINUTE_MS } from '../../domain/durations.js';
+import { ignoreNotFound } from '../database/ignoreNotFound.js';
 import { getMemberIndexReference, isMemberListed } from '../members/memberSearchIndex.js';
-import { ignoreNotFound } from './ignoreNotFound.js';
 
-const ACTIVITY_INTERVAL_MS = 10 * 60 * 1000;
+const ACTIVITY_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** Updates the caller's `lastActiveAt`, at most once per ACTIVITY_INTERVAL_MS. */
 export async function recordActivity({ firestore, now, caller: { uid, user } }) {

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
 import { setUpTestServer } from '../../../test/support/server/createTestServer.js';
+import { MINUTE_MS } from '../../domain/durations.js';
 import { runOperation } from './runOperation.js';
 
-const MINUTE_MS = 60 * 1000;
 const server = setUpTestServer();
 
 function callGuard(member, { operation = 'testOperation', input, ...definition } = {}) {

@@ -1,9 +1,8 @@
 import * as v from 'valibot';
 
 import { ID_DOCUMENT_TYPES } from '../../domain/enums.js';
-import { documentIdSchema } from '../../domain/schemas/common.js';
+import { uuidSchema } from '../../domain/schemas/common.js';
 import { createPhoto } from '../photos/createPhoto.js';
-import { photoIdSchema } from '../photos/photoIdSchema.js';
 import { submitIdDocuments } from '../verification/submitIdDocuments.js';
 
 /** The operations that load sharp. Nothing in `apiOperations` may import their handlers. */
@@ -11,9 +10,9 @@ export const uploadOperations = {
   createPhoto: {
     access: 'member',
     schema: v.object({
-      photoId: photoIdSchema,
+      photoId: uuidSchema,
       imageBase64: v.string(),
-      replacedPhotoId: v.nullish(photoIdSchema),
+      replacedPhotoId: v.nullish(uuidSchema),
     }),
     rateLimit: 'uploads',
     handler: createPhoto,
@@ -21,7 +20,7 @@ export const uploadOperations = {
   submitIdDocuments: {
     access: 'member',
     schema: v.object({
-      submissionId: documentIdSchema,
+      submissionId: uuidSchema,
       documentType: v.picklist(ID_DOCUMENT_TYPES),
       documentBase64: v.string(),
       selfieBase64: v.string(),

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { OperationError } from '../../domain/errors.js';
-import { DAY_MS } from '../../domain/japanTime.js';
+import { DAY_MS } from '../../domain/durations.js';
 import {
   calculateSubscriptionEnd,
   EXPIRY_REMINDER_DAY_COUNT,

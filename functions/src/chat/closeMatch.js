@@ -24,7 +24,7 @@ export function writeMatchClosure(firestore, transaction, matchSnapshot) {
   }
 }
 
-export function closeMatchById(firestore, matchId) {
+function closeMatchById(firestore, matchId) {
   return firestore.runTransaction(async (transaction) => {
     const matchSnapshot = await transaction.get(firestore.doc(`matches/${matchId}`));
     writeMatchClosure(firestore, transaction, matchSnapshot);

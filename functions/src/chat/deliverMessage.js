@@ -5,6 +5,7 @@ import { MESSAGE_COUNT_TO_UNMASK } from '../../domain/limits.js';
 import { getSendRestriction } from '../../domain/sendRestriction.js';
 import { incrementRateLimitUsage, readRateLimitUsage } from '../api/rateLimits.js';
 import { getSubscriptionReference, toSubscription } from '../billing/subscriptions.js';
+import { ignoreNotFound } from '../database/ignoreNotFound.js';
 import { notifyMember } from '../notifications/notifyMember.js';
 import {
   createDeliveredMessagesQuery,
@@ -99,7 +100,7 @@ async function restoreNewestPreview(firestore, { matchId, messageId }, summaries
     if (!newest || newest.id === previewedId) return;
     const batch = firestore.batch();
     for (const { ref } of summaries) batch.update(ref, createPreviewFields(newest.data()));
-    await batch.commit();
+    await ignoreNotFound(batch.commit());
     previewedId = newest.id;
   }
 }

@@ -1,4 +1,4 @@
-import { ignoreNotFound } from '../api/ignoreNotFound.js';
+import { ignoreNotFound } from '../database/ignoreNotFound.js';
 import { getChatSummaryReference, readPartnerId } from './chatDocuments.js';
 
 const BATCH_SIZE = 200;

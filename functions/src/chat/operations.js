@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { documentIdSchema } from '../../domain/schemas/common.js';
+import { createListSchema, documentIdSchema } from '../../domain/schemas/common.js';
 import { closeMatch } from './closeMatch.js';
 import { getChatPartners } from './getChatPartners.js';
 import { markMessagesRead } from './markMessagesRead.js';
@@ -15,9 +15,7 @@ const matchInputSchema = v.object({ matchId: documentIdSchema });
 export const chatOperations = {
   getChatPartners: {
     access: 'registered',
-    schema: v.object({
-      memberIds: v.pipe(v.array(documentIdSchema), v.maxLength(MAX_PARTNER_COUNT)),
-    }),
+    schema: v.object({ memberIds: createListSchema(documentIdSchema, MAX_PARTNER_COUNT) }),
     rateLimit: 'reads',
     handler: getChatPartners,
   },

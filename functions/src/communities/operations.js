@@ -1,7 +1,12 @@
 import * as v from 'valibot';
 
 import { MAX_PINNED_COMMUNITY_COUNT } from '../../domain/limits.js';
-import { cursorSchema, documentIdSchema, pageInputSchema } from '../../domain/schemas/common.js';
+import {
+  createListSchema,
+  cursorSchema,
+  documentIdSchema,
+  pageInputSchema,
+} from '../../domain/schemas/common.js';
 import { communityEditSchema, communityProposalSchema } from '../../domain/schemas/community.js';
 import { createDecisionSchema, proposalRejectReasonSchema } from '../../domain/schemas/reasons.js';
 import { listCommunityMembers } from './listCommunityMembers.js';
@@ -16,8 +21,7 @@ import {
 const communityInputSchema = v.object({ communityId: documentIdSchema });
 
 const pinnedIdsSchema = v.pipe(
-  v.array(documentIdSchema),
-  v.maxLength(MAX_PINNED_COMMUNITY_COUNT, 'communityPinLimit'),
+  createListSchema(documentIdSchema, MAX_PINNED_COMMUNITY_COUNT, 'communityPinLimit'),
   v.transform((communityIds) => [...new Set(communityIds)]),
 );
 

@@ -1,9 +1,10 @@
+import { MINUTE_MS } from '../../domain/durations.js';
 import { OperationError } from '../../domain/errors.js';
 import { leaveAllCommunities } from '../communities/memberships.js';
+import { readMemberEmail } from '../members/authUsers.js';
 import { getMemberIndexReference } from '../members/memberSearchIndex.js';
 import { getReportCaseReference } from '../safety/reportCases.js';
-import { getBannedEmailReference } from '../security/bannedEmails.js';
-import { readMemberEmail, writeEmailBan } from '../security/emailBans.js';
+import { getBannedEmailReference, writeEmailBan } from '../security/bannedEmails.js';
 import {
   anonymizeReports,
   eraseChats,
@@ -11,18 +12,14 @@ import {
   eraseOwnDocuments,
   eraseReferences,
 } from './erasureSteps.js';
+import { getErasureReference } from './getErasureReference.js';
 
-const RECENT_SIGN_IN_MS = 5 * 60 * 1000;
-
-// It outlasts the user document, so maintenance also finds an erasure that stopped at the last step.
-function getErasureReference(firestore, memberId) {
-  return firestore.doc(`erasures/${memberId}`);
-}
+const RECENT_SIGN_IN_MS = 5 * MINUTE_MS;
 
 /** Hides the member and stops their writes, in one transaction. */
-async function beginErasure(context, memberId) {
+async function beginErasure(context, memberId, deletedEmail) {
   const { firestore, now } = context;
-  const email = await readMemberEmail(context, memberId);
+  const email = deletedEmail ?? (await readMemberEmail(context, memberId));
   await firestore.runTransaction(async (transaction) => {
     const [user, reportCase] = await transaction.getAll(
       firestore.doc(`users/${memberId}`),
@@ -51,7 +48,6 @@ async function deleteAuthUser({ auth }, memberId) {
 }
 
 const ERASURE_STEPS = [
-  beginErasure,
   eraseChats,
   leaveAllCommunities,
   eraseFiles,
@@ -61,8 +57,12 @@ const ERASURE_STEPS = [
   deleteAuthUser,
 ];
 
-/** Erases everything about a member. Every step is safe to repeat, so a retry finishes the work. */
-export async function eraseMember(context, memberId) {
+/**
+ * Erases everything about a member. Every step is safe to repeat, so a retry finishes the work.
+ * `deletedEmail` is the address of an Auth record that is already deleted.
+ */
+export async function eraseMember(context, memberId, deletedEmail) {
+  await beginErasure(context, memberId, deletedEmail);
   for (const runStep of ERASURE_STEPS) await runStep(context, memberId);
   await getErasureReference(context.firestore, memberId).delete();
 }

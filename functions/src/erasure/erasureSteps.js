@@ -5,8 +5,9 @@ import {
 } from '../chat/closeMatch.js';
 import { deleteQueryResults, drainQuery, iterateQuery } from '../database/queries.js';
 import { removePhotoFiles } from '../media/photoFiles.js';
-import { removeIdImages } from '../moderation/idReview.js';
+import { deleteUploadDocument } from '../media/uploadDocuments.js';
 import { createReportsAgainstQuery, stripReport } from '../safety/reportCases.js';
+import { removeIdImages } from '../verification/idSubmissions.js';
 
 // `[collectionName, fieldName]`: documents to delete, and ids to clear in documents that stay.
 const DELETED_REFERENCES = [
@@ -54,25 +55,31 @@ export async function eraseFiles(context, memberId) {
 
   for await (const photo of iterateOwned('photos')) {
     await removePhotoFiles(mediaStore, photo.get('storageKey'));
-    await photo.ref.delete();
+    await deleteUploadDocument(context, firestore.batch(), photo.ref).commit();
   }
   for await (const submission of iterateOwned('idSubmissions')) {
     await removeIdImages(context, submission);
-    await submission.ref.delete();
+    await deleteUploadDocument(context, firestore.batch(), submission.ref).commit();
   }
+}
+
+// A transaction, so that it cannot restore messages that the target's erasure has just stripped.
+function anonymizeFiledReport(firestore, reference) {
+  return firestore.runTransaction(async (transaction) => {
+    const messages = (await transaction.get(reference)).get('messages');
+    if (!messages) return;
+    transaction.update(reference, {
+      reporterId: null,
+      note: null,
+      messages: messages.filter(({ isFromTarget }) => isFromTarget),
+    });
+  });
 }
 
 /** An open report against the member keeps its evidence until a moderator decides it. */
 export async function anonymizeReports({ firestore }, memberId) {
-  await drainQuery(
-    createReferenceQuery(firestore, ['reports', 'reporterId'], memberId),
-    (batch, report) =>
-      batch.update(report.ref, {
-        reporterId: null,
-        note: null,
-        messages: report.get('messages').filter(({ isFromTarget }) => isFromTarget),
-      }),
-  );
+  const filedQuery = createReferenceQuery(firestore, ['reports', 'reporterId'], memberId).select();
+  for await (const { ref } of iterateQuery(filedQuery)) await anonymizeFiledReport(firestore, ref);
   await drainQuery(
     createReportsAgainstQuery(firestore, memberId).where('state', 'in', ['actioned', 'dismissed']),
     (batch, report) => batch.set(report.ref, stripReport(report.data())),

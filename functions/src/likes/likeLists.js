@@ -1,4 +1,4 @@
-import { ignoreNotFound } from '../api/ignoreNotFound.js';
+import { ignoreNotFound } from '../database/ignoreNotFound.js';
 import { countDocuments } from '../database/queries.js';
 import { buildMemberCards } from '../members/memberCard.js';
 import { readVisibleMembers } from '../members/visibility.js';

@@ -1,13 +1,14 @@
+import { MINUTE_MS } from '../../domain/durations.js';
 import { expireSubscription, sendExpiryReminder } from '../billing/subscriptionExpiry.js';
 import { deliverMessage } from '../chat/deliverMessage.js';
 import { iterateQuery } from '../database/queries.js';
 import { eraseMember } from '../erasure/eraseMember.js';
 import { createAbandonedCleanupsQuery, finishFileCleanup } from '../media/fileCleanup.js';
-import { removeIdImages } from '../moderation/idReview.js';
 import { finishRemoval } from '../moderation/sanctions.js';
+import { removeIdImages } from '../verification/idSubmissions.js';
 
 // A younger pending message is left to its trigger.
-const STUCK_MESSAGE_AGE_MS = 60 * 1000;
+const STUCK_MESSAGE_AGE_MS = MINUTE_MS;
 
 function listTasks(context) {
   const { firestore, now } = context;

@@ -11,7 +11,7 @@ import {
   SANCTION_REASON,
   submitId,
 } from '../../../test/support/server/safetyFixtures.js';
-import { DAY_MS } from '../../domain/japanTime.js';
+import { DAY_MS } from '../../domain/durations.js';
 import { expireSubscription } from '../billing/subscriptionExpiry.js';
 import { runMaintenance } from './runMaintenance.js';
 

@@ -1,7 +1,9 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { MINUTE_MS } from '../../domain/durations.js';
+
 // Longer than any function can run, so that maintenance never removes an upload in progress.
-const ABANDONED_AFTER_MS = 15 * 60 * 1000;
+const ABANDONED_AFTER_MS = 15 * MINUTE_MS;
 
 export function createAbandonedCleanupsQuery({ firestore, now }) {
   return firestore

@@ -1,10 +1,11 @@
 import { Buffer } from 'node:buffer';
 import { createHmac, timingSafeEqual } from 'node:crypto';
 
+import { DAY_MS, MINUTE_MS } from '../../domain/durations.js';
 import { deriveKey } from '../security/deriveKey.js';
 
-const ID_IMAGE_URL_LIFETIME_MS = 5 * 60 * 1000;
-const PHOTO_URL_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const ID_IMAGE_URL_LIFETIME_MS = 5 * MINUTE_MS;
+const PHOTO_URL_LIFETIME_MS = DAY_MS;
 
 export function isIdImageKey(key) {
   return key.startsWith('id/');

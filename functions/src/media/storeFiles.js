@@ -25,13 +25,3 @@ export function storeFiles(context, { buffersByKey, documentReference, createDoc
     return createDocument();
   });
 }
-
-/** Returns the document that an earlier attempt of the same upload created, or null. */
-export async function readEarlierUpload(caller, documentReference) {
-  const snapshot = await documentReference.get();
-  if (!snapshot.exists) return null;
-  if (snapshot.get('userId') !== caller.uid) {
-    throw new OperationError('permissionDenied', `${snapshot.ref.path} belongs to another member`);
-  }
-  return snapshot.data();
-}

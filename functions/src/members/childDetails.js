@@ -6,8 +6,9 @@ import { maskContactDetails } from '../../domain/contactMasking.js';
  */
 export function selectChildDetails({ user, profile }, { isViewerVerified, isMatched }) {
   const { childrenAges, childPersonality } = profile;
-  const audience = user.childDetailsAudience;
-  if (isMatched || (audience === 'verified' && isViewerVerified)) {
+  // A match whose ID approval was revoked loses access too.
+  const audience = isMatched ? 'verified' : user.childDetailsAudience;
+  if (audience === 'verified' && isViewerVerified) {
     return {
       childrenAges,
       childPersonality: childPersonality && maskContactDetails(childPersonality),

@@ -1,11 +1,8 @@
 import { OperationError } from '../../domain/errors.js';
+import { getErasureReference } from '../erasure/getErasureReference.js';
 import { isEmailBanned } from '../security/bannedEmails.js';
+import { readAuthUser } from './authUsers.js';
 import { buildNewMemberDocuments } from './newMemberDocuments.js';
-
-async function readAuthUser(auth, uid) {
-  const { users } = await auth.getUsers([{ uid }]);
-  return users[0] ?? null;
-}
 
 export async function createMember(context, registration) {
   const { firestore, auth, caller, now } = context;
@@ -15,7 +12,7 @@ export async function createMember(context, registration) {
   if (caller.user) return;
 
   // A token outlives its Auth record by up to an hour and must not recreate an erased member.
-  const authUser = await readAuthUser(auth, caller.uid);
+  const authUser = await readAuthUser(context, caller.uid);
   if (!authUser?.email || authUser.disabled) {
     throw new OperationError('accountUnavailable', 'caller has no enabled e-mail Auth record');
   }
@@ -27,7 +24,15 @@ export async function createMember(context, registration) {
   const { user, profile, settings } = buildNewMemberDocuments(caller.uid, registration, now);
   await firestore.runTransaction(async (transaction) => {
     const userReference = firestore.doc(`users/${caller.uid}`);
-    if ((await transaction.get(userReference)).exists) return;
+    const [existingUser, erasure] = await transaction.getAll(
+      userReference,
+      getErasureReference(firestore, caller.uid),
+    );
+    // Maintenance would finish that erasure and take the new account with it.
+    if (erasure.exists) {
+      throw new OperationError('accountUnavailable', "caller's erasure has not finished");
+    }
+    if (existingUser.exists) return;
     transaction
       .create(userReference, user)
       .set(firestore.doc(`profiles/${caller.uid}`), profile)

@@ -157,3 +157,19 @@ describe('visibility', () => {
     await expect(getProfile(viewer, member)).rejects.toMatchObject(unavailableError);
   });
 });
+
+test.each(['verified', 'matches'])(
+  'a match whose ID approval is revoked loses child details meant for %s',
+  async (childDetailsAudience) => {
+    const member = await server.createTestMember({ childDetailsAudience, profile: CHILD_DETAILS });
+    const viewer = await createViewer();
+    await server.createMatch(member, viewer);
+    await server.firestore.doc(`users/${viewer.uid}`).update({ idStatus: 'rejected' });
+
+    expect(await getProfile(viewer, member)).toMatchObject({
+      childrenAges: [],
+      childPersonality: null,
+      withheldFields: { childrenAges: 'verified', childPersonality: 'verified' },
+    });
+  },
+);

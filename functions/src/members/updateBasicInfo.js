@@ -2,7 +2,7 @@ import { maskContactDetails } from '../../domain/contactMasking.js';
 import { OperationError } from '../../domain/errors.js';
 import { createBlankChildFields, isIdentityLocked } from '../../domain/profile.js';
 import { normalizeSearchText } from '../../domain/text.js';
-import { ignoreNotFound } from '../api/ignoreNotFound.js';
+import { ignoreNotFound } from '../database/ignoreNotFound.js';
 import { writeUserChanges } from './memberSearchIndex.js';
 import { runCallerTransaction } from './runCallerTransaction.js';
 

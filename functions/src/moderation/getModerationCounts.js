@@ -1,5 +1,5 @@
 import { countDocuments } from '../database/queries.js';
-import { createPendingIdSubmissionsQuery } from './idReview.js';
+import { createPendingIdSubmissionsQuery } from '../verification/idSubmissions.js';
 import { createPendingPhotosQuery } from './photoReview.js';
 
 export async function getModerationCounts({ firestore }) {

@@ -1,23 +1,13 @@
 import { OperationError } from '../../domain/errors.js';
-import { ignoreNotFound } from '../api/ignoreNotFound.js';
-import { buildPhotoImage } from '../media/photoFiles.js';
+import { readMemberEmail } from '../members/authUsers.js';
 import { writeUserChanges } from '../members/memberSearchIndex.js';
-import { readMemberPhotos } from '../members/memberSources.js';
 import { notifyMember } from '../notifications/notifyMember.js';
 import { readPage } from '../paging/readPage.js';
+import { createPendingIdSubmissionsQuery, removeIdImages } from '../verification/idSubmissions.js';
 import { writeAuditEntry } from './auditLog.js';
-import { readModeratedMember } from './memberViews.js';
+import { readModeratedMember, readProfilePhoto } from './memberViews.js';
+import { writeSanction } from './sanctions.js';
 import { assertUndecided, readTargetSources } from './targets.js';
-
-export function createPendingIdSubmissionsQuery(firestore) {
-  return firestore.collection('idSubmissions').where('decision', '==', null);
-}
-
-async function readProfilePhoto({ firestore, mediaStore }, memberId) {
-  const photos = await readMemberPhotos(firestore, memberId);
-  const photo = photos.find(({ review }) => review !== 'rejected');
-  return photo ? buildPhotoImage(mediaStore, photo) : null;
-}
 
 async function buildSubmissionItem(context, snapshot) {
   const { userId, documentType, docKey, selfieKey, submittedAt } = snapshot.data();
@@ -44,11 +34,13 @@ export function listIdSubmissions(context, { cursor }) {
   });
 }
 
-export async function removeIdImages({ mediaStore }, submission) {
-  await Promise.all(
-    ['docKey', 'selfieKey'].map((field) => mediaStore.remove(submission.get(field))),
-  );
-  await ignoreNotFound(submission.ref.update({ isImageRemovalPending: false }));
+/** An ID that shows a minor also suspends the member, who would otherwise stay visible to adults. */
+async function writeIdStatus(context, transaction, sources, { idStatus, reason }) {
+  const changes = { idStatus, idRejectReason: reason };
+  writeUserChanges(context.firestore, transaction, sources, changes);
+  if (reason?.code !== 'underAge' || sources.user.status !== 'active') return;
+  const email = await readMemberEmail(context, sources.memberId);
+  writeSanction(context, transaction, { sources, email, status: 'suspended', reason });
 }
 
 export async function decideIdSubmission(context, { submissionId, decision, reason }) {
@@ -66,10 +58,7 @@ export async function decideIdSubmission(context, { submissionId, decision, reas
       decidedAt: now,
       isImageRemovalPending: true,
     });
-    writeUserChanges(firestore, transaction, sources, {
-      idStatus: decision,
-      idRejectReason: reason,
-    });
+    await writeIdStatus(context, transaction, sources, { idStatus: decision, reason });
     writeAuditEntry(context, transaction, {
       action: decision === 'approved' ? 'approveId' : 'rejectId',
       targetId: sources.memberId,
@@ -89,10 +78,7 @@ export async function revokeIdApproval(context, { memberId, reason }) {
   await firestore.runTransaction(async (transaction) => {
     const sources = await readTargetSources(context, transaction, memberId);
     assertUndecided('idStatus', sources.user.idStatus, ['approved']);
-    writeUserChanges(firestore, transaction, sources, {
-      idStatus: 'rejected',
-      idRejectReason: reason,
-    });
+    await writeIdStatus(context, transaction, sources, { idStatus: 'rejected', reason });
     writeAuditEntry(context, transaction, {
       action: 'revokeIdApproval',
       targetId: memberId,

@@ -2,10 +2,15 @@ import * as v from 'valibot';
 
 import { emailSchema } from '../../domain/schemas/account.js';
 import { normalizeSearchText } from '../../domain/text.js';
+import { readMemberEmail } from '../members/authUsers.js';
 import { readPage } from '../paging/readPage.js';
-import { readMemberEmail } from '../security/emailBans.js';
 import { readRecentAuditItems } from './listAuditLog.js';
-import { buildModeratedMember, readMemberRecord, readModeratedMember } from './memberViews.js';
+import {
+  buildModeratedMember,
+  readMemberRecord,
+  readModeratedMember,
+  readProfilePhoto,
+} from './memberViews.js';
 import { assertMemberPresent } from './targets.js';
 
 const LAST_CODE_POINT = '\u{10ffff}';
@@ -17,10 +22,20 @@ async function findMemberByEmail(context, query) {
   return users.length > 0 ? readModeratedMember(context, users[0].uid) : null;
 }
 
+// Many members share a nickname, and the photo tells them apart.
+function addProfilePhotos(context, members) {
+  return Promise.all(
+    members.map(async (member) => ({
+      ...member,
+      profilePhoto: await readProfilePhoto(context, member.id),
+    })),
+  );
+}
+
 /** Finds by whole e-mail address, or by the start of the nickname in any width, case or kana. */
 export async function findMembers(context, { query, cursor }) {
   const member = await findMemberByEmail(context, query);
-  if (member) return { items: [member], nextCursor: null };
+  if (member) return { items: await addProfilePhotos(context, [member]), nextCursor: null };
 
   const keyPrefix = normalizeSearchText(query);
   if (keyPrefix === '') return { items: [], nextCursor: null };
@@ -33,7 +48,10 @@ export async function findMembers(context, { query, cursor }) {
     orderBy: [['nicknameKey', 'asc']],
     cursor,
     selectItems: (users) =>
-      users.map((user) => buildModeratedMember(user, context.now)).filter(Boolean),
+      addProfilePhotos(
+        context,
+        users.map((user) => buildModeratedMember(user, context.now)).filter(Boolean),
+      ),
   });
 }
 

@@ -1,8 +1,8 @@
 import { MAX_NICKNAME_LENGTH } from '../../domain/limits.js';
+import { readMemberEmail } from '../members/authUsers.js';
 import { writeUserChanges } from '../members/memberSearchIndex.js';
 import { readMemberSources } from '../members/memberSources.js';
 import { buildNewMemberDocuments } from '../members/newMemberDocuments.js';
-import { readMemberEmail } from '../security/emailBans.js';
 import { writeAuditEntry } from './auditLog.js';
 import { assertMemberPresent, assertNotCaller } from './targets.js';
 

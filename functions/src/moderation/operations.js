@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { PROFILE_TEXT_FIELDS } from '../../domain/enums.js';
 import {
+  createListSchema,
   cursorSchema,
   documentIdSchema,
   emptyInputSchema,
@@ -36,7 +37,7 @@ const reportDecisionSchema = v.pipe(
   createMemberSchema({
     decision: v.picklist(['dismissed', 'actioned', ...Object.keys(SANCTIONS)], 'decisionRequired'),
     reason: v.nullish(sanctionReasonSchema, null),
-    reportIds: v.nullish(v.pipe(v.array(documentIdSchema), v.maxLength(MAX_REPORT_ID_COUNT))),
+    reportIds: v.nullish(createListSchema(documentIdSchema, MAX_REPORT_ID_COUNT)),
   }),
   v.forward(
     v.check(({ decision, reason }) => !SANCTIONS[decision] || reason !== null, 'reasonRequired'),
@@ -47,9 +48,8 @@ const reportDecisionSchema = v.pipe(
 const clearProfileTextSchema = createMemberSchema({
   fields: v.nullish(
     v.pipe(
-      v.array(v.picklist(PROFILE_TEXT_FIELDS)),
+      createListSchema(v.picklist(PROFILE_TEXT_FIELDS), PROFILE_TEXT_FIELDS.length),
       v.nonEmpty(),
-      v.maxLength(PROFILE_TEXT_FIELDS.length),
     ),
     PROFILE_TEXT_FIELDS,
   ),

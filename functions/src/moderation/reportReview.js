@@ -1,4 +1,5 @@
 import { OperationError } from '../../domain/errors.js';
+import { readMemberEmail } from '../members/authUsers.js';
 import { writeMemberSearchIndex } from '../members/memberSearchIndex.js';
 import { readMemberSources } from '../members/memberSources.js';
 import { readPage } from '../paging/readPage.js';
@@ -8,7 +9,7 @@ import {
   summarizeOpenReports,
   toReportWithId,
 } from '../safety/reportCases.js';
-import { readMemberEmail, writeAnonymousBan } from '../security/emailBans.js';
+import { writeAnonymousBan } from '../security/bannedEmails.js';
 import { writeAuditEntry } from './auditLog.js';
 import { readMemberRecord } from './memberViews.js';
 import { finishRemoval, SANCTIONS, writeSanction } from './sanctions.js';

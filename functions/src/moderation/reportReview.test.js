@@ -168,3 +168,23 @@ describe('after the target deletes their account', () => {
     });
   });
 });
+
+test('evidence added after the moderator loaded the case is not dismissed with it', async () => {
+  const [reporter, reportedMember] = [
+    await server.createTestMember(),
+    await server.createTestMember(),
+  ];
+  const loadedReportId = await reportMember(server, reporter, reportedMember);
+  await reportMember(server, reporter, reportedMember, { reason: 'minor' });
+
+  const decision = server.callOperation(await createModerator(server), 'decideReportCase', {
+    memberId: reportedMember.uid,
+    decision: 'dismissed',
+    reportIds: [loadedReportId],
+  });
+
+  await expect(decision).rejects.toMatchObject({ errorCode: 'alreadyDecided' });
+  expect(await server.readCollection('reports')).toMatchObject([
+    { reason: 'minor', state: 'open' },
+  ]);
+});

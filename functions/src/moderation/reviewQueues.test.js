@@ -187,3 +187,33 @@ describe('clearProfileText', () => {
     expect(await readPublicProfile(member)).toMatchObject(expectedProfile);
   });
 });
+
+describe('an ID that shows a minor', () => {
+  const reason = { code: 'underAge', note: null };
+
+  async function expectSuspension(member) {
+    expect(await readUser(member)).toMatchObject({
+      idStatus: 'rejected',
+      status: 'suspended',
+      statusReason: reason,
+    });
+    await expect(readPublicProfile(member)).rejects.toMatchObject({
+      errorCode: 'memberUnavailable',
+    });
+    expect(await server.readDocument(`memberSearchIndex/${member.uid}`)).toBeNull();
+  }
+
+  test('suspends the member when it is rejected', async () => {
+    const { member, submissionId } = await createApplicant();
+    await callAsModerator('decideIdSubmission', { submissionId, decision: 'rejected', reason });
+
+    await expectSuspension(member);
+  });
+
+  test('suspends the member when its approval is revoked', async () => {
+    const member = await server.createTestMember();
+    await callAsModerator('revokeIdApproval', { memberId: member.uid, reason });
+
+    await expectSuspension(member);
+  });
+});

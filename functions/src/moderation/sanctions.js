@@ -1,13 +1,14 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { ignoreNotFound } from '../api/ignoreNotFound.js';
 import { closeMemberMatches } from '../chat/closeMatch.js';
 import { leaveAllCommunities } from '../communities/memberships.js';
+import { ignoreNotFound } from '../database/ignoreNotFound.js';
 import { drainQuery } from '../database/queries.js';
+import { readMemberEmail } from '../members/authUsers.js';
 import { writeUserChanges } from '../members/memberSearchIndex.js';
-import { createMemberBansQuery, readMemberEmail, writeEmailBan } from '../security/emailBans.js';
+import { createMemberBansQuery, writeEmailBan } from '../security/bannedEmails.js';
+import { createPendingIdSubmissionsQuery, removeIdImages } from '../verification/idSubmissions.js';
 import { writeAuditEntry } from './auditLog.js';
-import { createPendingIdSubmissionsQuery, removeIdImages } from './idReview.js';
 import { createPendingPhotosQuery } from './photoReview.js';
 import { assertUndecided, readTargetSources } from './targets.js';
 

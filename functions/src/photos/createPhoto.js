@@ -2,7 +2,8 @@ import { OperationError } from '../../domain/errors.js';
 import { MAX_PHOTO_COUNT } from '../../domain/limits.js';
 import { normalizeBase64Image } from '../media/normalizeImage.js';
 import { createPhotoStorageKey, createThumbnailKey } from '../media/photoFiles.js';
-import { readEarlierUpload, storeFiles } from '../media/storeFiles.js';
+import { storeFiles } from '../media/storeFiles.js';
+import { deleteUploadDocument, readEarlierUpload } from '../media/uploadDocuments.js';
 import { writeUserChanges } from '../members/memberSearchIndex.js';
 import { runCallerTransaction } from '../members/runCallerTransaction.js';
 import { buildOwnPhoto } from './listOwnPhotos.js';
@@ -37,7 +38,9 @@ function createPhotoDocument(context, { photoId, replacedPhotoId, storageKey, th
       createdAt: now,
     };
     transaction.create(firestore.doc(`photos/${photoId}`), photo);
-    if (replacedPhoto) transaction.delete(firestore.doc(`photos/${replacedPhotoId}`));
+    if (replacedPhoto) {
+      deleteUploadDocument(context, transaction, firestore.doc(`photos/${replacedPhotoId}`));
+    }
     // The index entry has approved photos only, so the pending one is not among its sources.
     const photoIds = [...otherPhotos.map(({ id }) => id), photoId];
     writeUserChanges(firestore, transaction, { ...sources, photos: otherPhotos }, { photoIds });
@@ -58,11 +61,11 @@ async function storePhoto(context, documentReference, { photoId, imageBase64, re
 
 /** Adds a pending photo, last or at the position of `replacedPhotoId`, and returns its tile. */
 export async function createPhoto(context, input) {
-  const { firestore, mediaStore, caller } = context;
+  const { firestore, mediaStore } = context;
   const { photoId, replacedPhotoId } = input;
   const reference = firestore.doc(`photos/${photoId}`);
   const storeOnce = async () =>
-    (await readEarlierUpload(caller, reference)) ?? storePhoto(context, reference, input);
+    (await readEarlierUpload(context, reference)) ?? storePhoto(context, reference, input);
 
   const photo = await (replacedPhotoId
     ? runWithPhotoCleanup(context, replacedPhotoId, storeOnce)

@@ -1,4 +1,5 @@
 import { OperationError } from '../../domain/errors.js';
+import { deleteUploadDocument } from '../media/uploadDocuments.js';
 import { writeUserChanges } from '../members/memberSearchIndex.js';
 import { runCallerTransaction } from '../members/runCallerTransaction.js';
 import { runWithPhotoCleanup } from './runWithPhotoCleanup.js';
@@ -11,7 +12,7 @@ function deletePhotoDocument(context, photoId) {
     if (photos.length === 0) {
       throw new OperationError('photoRequired', 'the last photo cannot be deleted');
     }
-    transaction.delete(firestore.doc(`photos/${photoId}`));
+    deleteUploadDocument(context, transaction, firestore.doc(`photos/${photoId}`));
     const photoIds = photos.map(({ id }) => id);
     writeUserChanges(firestore, transaction, { ...sources, photos }, { photoIds });
   });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { setUpTestServer } from '../../../test/support/server/createTestServer.js';
 import { createJpegBase64 } from '../../../test/support/server/testImages.js';
+import { MINUTE_MS } from '../../domain/durations.js';
 import { runMaintenance } from '../maintenance/runMaintenance.js';
 
 jest.mock('firebase-functions/logger');
@@ -65,6 +66,21 @@ describe('createPhoto', () => {
     await expect(uploadPhoto(member, { photoId: owner.photoIds[0] })).rejects.toMatchObject({
       errorCode: 'permissionDenied',
     });
+  });
+
+  test.each([
+    ['deleted', (member, photoId) => server.callOperation(member, 'deletePhoto', { photoId })],
+    ['replaced', (member, replacedPhotoId) => uploadPhoto(member, { replacedPhotoId })],
+    ['erased', (member) => server.callOperation(member, 'eraseMemberData')],
+  ])('refuses the id of a photo that was %s during its review', async (_, removePhoto) => {
+    const [owner, uploader] = [await createMemberWithPhotos(1), await createMemberWithPhotos(1)];
+    const { id: photoId } = await uploadPhoto(owner);
+    await removePhoto(owner, photoId);
+
+    await expect(uploadPhoto(uploader, { photoId })).rejects.toMatchObject({
+      errorCode: 'permissionDenied',
+    });
+    await expectFilesToMatchDocuments();
   });
 
   test('stores six of seven simultaneous uploads and no orphan file', async () => {
@@ -185,7 +201,7 @@ describe('deletePhoto', () => {
     jest.spyOn(server.mediaStore, 'remove').mockRejectedValueOnce(new Error('store is offline'));
     await expect(server.callOperation(member, 'deletePhoto', input)).rejects.toThrow('offline');
     const [{ createdAt }] = await server.readCollection('fileCleanups');
-    server.setNow(createdAt.toMillis() + 16 * 60 * 1000);
+    server.setNow(createdAt.toMillis() + 16 * MINUTE_MS);
 
     await runMaintenance(server.createContext());
 

@@ -1,4 +1,5 @@
 import { createMatchedPair, readChatSummary } from '../../../test/support/server/chatFixtures.js';
+import { TEST_REGISTRATION } from '../../../test/support/server/createTestMember.js';
 import { setUpTestServer } from '../../../test/support/server/createTestServer.js';
 import { joinNewCommunity, listSearchedIds } from '../../../test/support/server/safetyFixtures.js';
 import { CONTACT_MASK } from '../../domain/contactMasking.js';
@@ -104,3 +105,22 @@ test('refuses the caller, an unknown id and a member being erased as the target'
     });
   }
 });
+
+test.each([
+  ['a former match', true, 'Aoi'],
+  ['a member who never matched', false, '—'],
+])(
+  "blocking back does not tell %s the blocker's new nickname",
+  async (_, hasMatched, expectedNickname) => {
+    const [woman, man] = await createUnmatchedPair();
+    if (hasMatched) await server.createMatch(woman, man);
+    await blockMember(woman, man);
+    await server.callOperation(woman, 'updateBasicInfo', { ...TEST_REGISTRATION, nickname: 'Mio' });
+
+    await blockMember(man, woman);
+
+    expect(await server.readDocument(`blocks/${man.uid}_${woman.uid}`)).toMatchObject({
+      blockedNickname: expectedNickname,
+    });
+  },
+);

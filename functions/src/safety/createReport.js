@@ -34,13 +34,14 @@ async function readEvidenceMessages({ firestore, caller }, { memberId, matchId }
 }
 
 /** A member has one open report per target, so a second one adds its note and messages to it. */
-function mergeReports(openReport, newReport) {
+function mergeReports({ id, ...openReport }, newReport) {
   const firstMessages = openReport.messages.slice(0, REPORT_EVIDENCE_MESSAGE_COUNT);
-  const isNewMessage = ({ id }) => !firstMessages.some((message) => message.id === id);
+  const isNewMessage = (message) => !firstMessages.some((first) => first.id === message.id);
   const hasNewNote = newReport.note !== null && !openReport.note?.includes(newReport.note);
   const mergedNote = [openReport.note, newReport.note].filter(Boolean).join('\n\n');
   return {
     ...openReport,
+    mergedIds: [...(openReport.mergedIds ?? []), id],
     reason: newReport.reason === 'minor' ? 'minor' : openReport.reason,
     note: hasNewNote ? mergedNote.slice(0, MAX_MERGED_NOTE_LENGTH) : openReport.note,
     messages:
@@ -64,7 +65,9 @@ export async function createReport(context, input) {
         readMemberSources(firestore, transaction, memberId),
         readRateLimitUsage(context, caller.uid, 'reports', transaction),
       ]);
-    if (earlierAttempt.exists) return;
+    if (shouldBlock) writeBlock(context, transaction, blockState);
+    const ownReport = openReports.find((report) => report.get('reporterId') === caller.uid);
+    if (earlierAttempt.exists || ownReport?.get('mergedIds')?.includes(reportId)) return;
     assertBelowRateLimit(usage);
 
     const newReport = {
@@ -78,19 +81,21 @@ export async function createReport(context, input) {
       messages,
       createdAt: Timestamp.fromDate(now),
     };
-    const ownReport = openReports.find((report) => report.get('reporterId') === caller.uid);
-    const report = ownReport ? mergeReports(ownReport.data(), newReport) : newReport;
+    const report = ownReport ? mergeReports(toReportWithId(ownReport), newReport) : newReport;
     const otherReports = openReports.filter((snapshot) => snapshot !== ownReport);
-    const { ref: reference, id } = ownReport ?? earlierAttempt;
-    const summary = summarizeOpenReports([...otherReports.map(toReportWithId), { ...report, id }]);
+    const summary = summarizeOpenReports([
+      ...otherReports.map(toReportWithId),
+      { ...report, id: reportId },
+    ]);
 
-    transaction.set(reference, report);
+    // The merged report takes the new id, so a decision on the earlier version leaves it open.
+    if (ownReport) transaction.delete(ownReport.ref);
+    transaction.create(earlierAttempt.ref, report);
     transaction.set(reportCase.ref, { ...summary, nickname: sources.user.nickname });
     writeMemberSearchIndex(firestore, transaction, {
       ...sources,
       openReportCount: summary.openReportCount,
     });
     incrementRateLimitUsage(transaction, usage);
-    if (shouldBlock) writeBlock(context, transaction, blockState);
   });
 }

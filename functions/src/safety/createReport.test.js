@@ -137,3 +137,10 @@ test.each([
   await expect(reportTarget(overrides)).rejects.toMatchObject({ details: { issues: [{ code }] } });
   expect(await readReports()).toEqual([]);
 });
+
+test('a retry of a stored report applies a block that was ticked in between', async () => {
+  const reportId = await reportTarget();
+  await reportTarget({ reportId, shouldBlock: true });
+
+  expect(await server.readCollection('blocks')).toMatchObject([{ blockedId: target.uid }]);
+});

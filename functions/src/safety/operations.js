@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { documentIdSchema, memberInputSchema } from '../../domain/schemas/common.js';
+import { documentIdSchema, memberInputSchema, uuidSchema } from '../../domain/schemas/common.js';
 import { reportFormSchema } from '../../domain/schemas/report.js';
 import { blockMember, unblockMember } from './blocks.js';
 import { createReport } from './createReport.js';
@@ -12,7 +12,7 @@ export const safetyOperations = {
     access: 'member',
     schema: v.object({
       ...reportFormSchema.entries,
-      reportId: documentIdSchema,
+      reportId: uuidSchema,
       memberId: documentIdSchema,
       matchId: v.nullish(documentIdSchema),
     }),

@@ -14,3 +14,17 @@ export function getBannedEmailReference({ firestore, appSecret }, email) {
 export async function isEmailBanned(context, email) {
   return (await getBannedEmailReference(context, email).get()).exists;
 }
+
+/** The member can change their address while suspended, so their bans are found by `userId`. */
+export function createMemberBansQuery(firestore, memberId) {
+  return firestore.collection('bannedEmails').where('userId', '==', memberId);
+}
+
+export function writeEmailBan(context, writer, { memberId, email }) {
+  if (email) writer.set(getBannedEmailReference(context, email), { userId: memberId });
+}
+
+/** Bans the address of an erased member; `emailHash` is the id of a `getBannedEmailReference`. */
+export function writeAnonymousBan({ firestore }, writer, emailHash) {
+  writer.set(firestore.collection('bannedEmails').doc(emailHash), { userId: null });
+}

@@ -6,7 +6,8 @@ import {
   readRateLimitUsage,
 } from '../api/rateLimits.js';
 import { normalizeBase64Image } from '../media/normalizeImage.js';
-import { readEarlierUpload, storeFiles } from '../media/storeFiles.js';
+import { storeFiles } from '../media/storeFiles.js';
+import { readEarlierUpload } from '../media/uploadDocuments.js';
 import { writeUserChanges } from '../members/memberSearchIndex.js';
 import { runCallerTransaction } from '../members/runCallerTransaction.js';
 
@@ -47,7 +48,7 @@ export async function submitIdDocuments(context, input) {
   const { firestore, caller } = context;
   const { submissionId, documentType, documentBase64, selfieBase64 } = input;
   const documentReference = firestore.doc(`idSubmissions/${submissionId}`);
-  if (await readEarlierUpload(caller, documentReference)) return;
+  if (await readEarlierUpload(context, documentReference)) return;
   assertNoSubmissionInForce(caller.user);
 
   const documentImage = await normalizeBase64Image(documentBase64);

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@hidamari/functions/domain/japanTime.js';
+import { DAY_MS } from '@hidamari/functions/domain/durations.js';
 import { isSubscriptionActive } from '@hidamari/functions/domain/subscription.js';
 import { focusManager } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
