@@ -12,15 +12,19 @@ async function readDocumentTexts(collection) {
   ];
 }
 
-/** Returns each document, media key and Auth record that contains one of `markers`, in any case. */
-export async function findTraces(server, markers) {
+/** Returns every document, media key and Auth record, each as one text. */
+export async function readStoredTexts(server) {
   const collections = await server.firestore.listCollections();
-  const texts = [
+  return [
     ...(await Promise.all(collections.map(readDocumentTexts))).flat(),
     ...server.mediaStore.listKeys(),
     ...(await server.auth.listUsers()).users.map((user) => `auth ${JSON.stringify(user)}`),
   ];
-  return texts.filter((text) =>
+}
+
+/** Returns the stored texts that contain one of `markers`, in any case. */
+export async function findTraces(server, markers) {
+  return (await readStoredTexts(server)).filter((text) =>
     markers.some((marker) => text.toLowerCase().includes(marker.toLowerCase())),
   );
 }
