@@ -18,18 +18,9 @@ async function saveLastAuthUser(authUser) {
   await (authUser ? storage.write('authUser', authUser) : storage.destroy());
 }
 
-function eraseMemberCaches(memberStorage) {
-  return Promise.all([memberStorage.destroy(), Image.clearMemoryCache(), Image.clearDiskCache()]);
-}
-
 async function openScope(authUser, queryClient) {
   const signUpStorage = await openStorage('signUp');
-  if (!authUser) {
-    // A member who was deleted or removed while the app was closed starts signed out, with no
-    // transition to erase their data. The scope 'member' covers every member's entries.
-    await eraseMemberCaches(await openStorage('member'));
-    return { authUser, signUpStorage };
-  }
+  if (!authUser) return { authUser, signUpStorage };
   const memberStorage = await openStorage(`member:${authUser.uid}`);
   queryClient.clear();
   const stopPersistence = await startQueryPersistence(queryClient, memberStorage);
@@ -39,7 +30,12 @@ async function openScope(authUser, queryClient) {
 async function eraseScope(scope, queryClient) {
   scope.stopPersistence();
   queryClient.clear();
-  await Promise.all([eraseMemberCaches(scope.memberStorage), scope.signUpStorage.destroy()]);
+  await Promise.all([
+    scope.memberStorage.destroy(),
+    scope.signUpStorage.destroy(),
+    Image.clearMemoryCache(),
+    Image.clearDiskCache(),
+  ]);
 }
 
 /**

@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { fixtures, readStoredText, renderApp } from '../support/app/index.js';
-import { confirmDeletion, openAccountDeletion, submitSignIn } from '../support/settingsSteps.js';
+import { confirmDeletion, openAccountDeletion } from '../support/settingsSteps.js';
+import { submitSignIn } from '../support/signUpSteps.js';
 
 test('acceptance 10: after deletion, signing in leads to a fresh sign-up and photos are not found', async () => {
   const [member, partner] = await Promise.all([

@@ -15,11 +15,3 @@ export async function openAccountDeletion(app) {
   await openSettings(app);
   await app.pressControl(app.t('settings.deletion.title'));
 }
-
-/** From the Welcome screen. */
-export async function submitSignIn(app, { email, password }) {
-  await app.pressControl(app.t('auth.signIn.title'));
-  await app.fillField(app.t('auth.email'), email);
-  await app.fillField(app.t('auth.password'), password);
-  await app.pressControl(app.t('auth.signIn.title'));
-}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { fixtures, readStoredText, renderApp } from '../../../test/support/app/index.js';
-import { confirmDeletion, submitSignIn } from '../../../test/support/settingsSteps.js';
+import { confirmDeletion } from '../../../test/support/settingsSteps.js';
+import { submitSignIn } from '../../../test/support/signUpSteps.js';
 
 const reason = { code: 'harassment', note: 'Repeated insults' };
 
