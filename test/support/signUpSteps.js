@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 export const SIGN_UP_PASSWORD = 'sunny-porch-42';
 
-export const createUniqueEmail = () => `sign-up-${randomUUID()}@example.com`;
+export const createUniqueEmail = () => `new-${randomUUID().slice(-12)}@example.com`;
 
 export async function completeEligibility(app, { eligibility = 'parent' } = {}) {
   await app.pressControl(app.t(`onboarding.eligibility.${eligibility}`));

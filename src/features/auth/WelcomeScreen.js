@@ -69,5 +69,11 @@ const styles = StyleSheet.create({
   appName: { fontSize: 24, lineHeight: 32 },
   pitch: { gap: spacing.md },
   eligibility: { alignSelf: 'center', maxWidth: 320 },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: 6,
+    marginHorizontal: -spacing.lg,
+  },
 });

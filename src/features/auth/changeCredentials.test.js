@@ -5,7 +5,10 @@ import { createUniqueEmail } from '../../../test/support/signUpSteps.js';
 
 async function openSetting(rowTitle) {
   const member = await fixtures.createMember();
-  const app = await renderApp({ member });
+  const app = await renderApp({
+    member,
+    faults: ({ holdOperation }) => holdOperation('searchMembers'),
+  });
   await app.pressControl('Me');
   await app.pressControl('Settings');
   await app.pressControl(rowTitle);

@@ -3,7 +3,10 @@ import { fixtures, renderApp } from '../../../test/support/app/index.js';
 
 async function openBasicInfo(memberOptions) {
   const member = await fixtures.createMember(memberOptions);
-  const app = await renderApp({ member });
+  const app = await renderApp({
+    member,
+    faults: ({ holdOperation }) => holdOperation('searchMembers'),
+  });
   await app.pressControl('Me');
   await app.pressControl('Basic info');
   await screen.findByDisplayValue(member.nickname);

@@ -1,19 +1,32 @@
 import { Image } from 'expo-image';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import manImage from '../../../../assets/welcome-man.webp';
 import womanImage from '../../../../assets/welcome-woman.webp';
 import { Icon } from '../../../components/index.js';
 import { createThemedStyles, radii, shadows } from '../../../theme/index.js';
 
 const CARD_ASPECT_RATIO = 450 / 580;
+const MIN_CARD_WIDTH = 72;
 const MAX_CARD_WIDTH = 190;
+// The height of the name, the pitch and the buttons around the art.
+const RESERVED_HEIGHT = 400;
 
 /** Two tilted portraits joined by a heart, sized so that the pitch fits on a small phone. */
 export function WelcomeArt() {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
-  const cardWidth = Math.min(width * 0.43, (height - 260) * 0.3, MAX_CARD_WIDTH);
-  const cardSize = { width: cardWidth, height: cardWidth / CARD_ASPECT_RATIO };
+  const insets = useSafeAreaInsets();
+  const freeHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT;
+  const cardWidth = Math.max(
+    MIN_CARD_WIDTH,
+    Math.min(width * 0.43, freeHeight * 0.48, MAX_CARD_WIDTH),
+  );
+  const cardSize = {
+    width: cardWidth,
+    height: cardWidth / CARD_ASPECT_RATIO,
+    marginHorizontal: -cardWidth * 0.06,
+  };
   return (
     <View aria-hidden style={styles.art}>
       <View style={[styles.card, styles.leftCard, cardSize]}>
@@ -37,8 +50,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.onMedia,
     ...shadows.floating,
   },
-  leftCard: { marginRight: -10, transform: [{ rotate: '-7deg' }] },
-  rightCard: { marginLeft: -10, marginTop: 16, transform: [{ rotate: '6deg' }] },
+  leftCard: { transform: [{ rotate: '-7deg' }] },
+  rightCard: { marginTop: 16, transform: [{ rotate: '6deg' }] },
   portrait: { flex: 1, borderRadius: radii.card - 4 },
   heart: {
     position: 'absolute',

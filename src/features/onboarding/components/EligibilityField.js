@@ -1,7 +1,7 @@
 import { ELIGIBILITIES } from '@hidamari/functions/domain/enums.js';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ArtTile, Field, OptionCard } from '../../../components/index.js';
 import { radii, spacing } from '../../../theme/index.js';
 
@@ -10,8 +10,13 @@ const ART_BY_ELIGIBILITY = {
   open: { name: 'seedling', gradientIndex: 2 },
 };
 
+const COMPACT_WIDTH = 360;
+
 export function EligibilityField({ control, label }) {
   const { t } = useTranslation();
+  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
+  const artSize = isCompact ? 40 : 60;
+  const artStyle = { width: artSize, height: artSize, borderRadius: artSize / 4 };
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -23,11 +28,17 @@ export function EligibilityField({ control, label }) {
           <OptionCard
             key={eligibility}
             title={t(`onboarding.eligibility.${eligibility}`)}
-            subtitle={eligibility === 'parent' ? t('onboarding.eligibility.parentHint') : undefined}
-            leading={<ArtTile {...ART_BY_ELIGIBILITY[eligibility]} size={38} style={styles.art} />}
+            subtitle={t(`onboarding.eligibility.${eligibility}Hint`)}
+            leading={
+              <ArtTile
+                {...ART_BY_ELIGIBILITY[eligibility]}
+                size={artSize * 0.64}
+                style={artStyle}
+              />
+            }
             isSelected={eligibility === value}
             onPress={() => onChange(eligibility)}
-            style={styles.option}
+            style={[styles.option, isCompact && styles.compactOption]}
           />
         ))}
       </View>
@@ -39,5 +50,5 @@ const styles = StyleSheet.create({
   labelled: { marginTop: spacing.sm },
   options: { gap: spacing.md },
   option: { padding: spacing.lg, borderRadius: radii.card },
-  art: { width: 60, height: 60, borderRadius: radii.row },
+  compactOption: { padding: spacing.md },
 });
