@@ -2,7 +2,7 @@ import { filterCommunities } from '@hidamari/functions/domain/communitySearch.js
 import { COMMUNITY_CATEGORIES } from '@hidamari/functions/domain/enums.js';
 import { isBlankText } from '@hidamari/functions/domain/text.js';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, Art, Chip, ListRow, SearchField, StateView } from '../../../components/index.js';
@@ -45,18 +45,17 @@ export function BrowsePane({ catalog, memberships }) {
   const listRef = useRef(null);
   const [category, setCategory] = useState(FOR_YOU);
   const [searchText, setSearchText] = useState('');
-  const deferredSearchText = useDeferredValue(searchText);
-  const isSearching = !isBlankText(deferredSearchText);
+  const isSearching = !isBlankText(searchText);
   const { recommendedCommunities, popularCommunities, isRanked, resetRanking } =
     useCommunityRanking(catalog);
   useScrollToTop(listRef);
   useEffect(() => navigation.addListener('tabPress', resetRanking), [navigation, resetRanking]);
 
   const items = useMemo(() => {
-    if (isSearching) return filterCommunities(popularCommunities, deferredSearchText);
+    if (isSearching) return filterCommunities(popularCommunities, searchText);
     if (category === FOR_YOU) return recommendedCommunities.slice(0, RECOMMENDATION_COUNT);
     return popularCommunities.filter((community) => community.category === category);
-  }, [isSearching, deferredSearchText, category, popularCommunities, recommendedCommunities]);
+  }, [isSearching, searchText, category, popularCommunities, recommendedCommunities]);
 
   const openCommunity = useCallback(
     (communityId) => navigation.navigate('CommunityDetail', { communityId }),

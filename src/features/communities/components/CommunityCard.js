@@ -79,8 +79,8 @@ export const CommunityCard = memo(function CommunityCard({
 export function CommunityCardSkeleton() {
   const styles = useStyles();
   return (
-    <View style={[styles.container, styles.card]}>
-      <SkeletonBlock height={COVER_HEIGHT} radius={0} style={styles.cover} />
+    <View style={[styles.container, styles.card, styles.skeleton]}>
+      <SkeletonBlock height={COVER_HEIGHT} radius={0} />
       <View style={[styles.texts, styles.skeletonTexts]}>
         <SkeletonBlock width="80%" />
         <SkeletonBlock width="50%" height={12} />
@@ -104,6 +104,7 @@ const useStyles = createThemedStyles((colors) => ({
     padding: spacing.md,
     paddingTop: 14,
   },
+  skeleton: { overflow: 'hidden' },
   skeletonTexts: { gap: spacing.md },
   name: { fontSize: 15, lineHeight: 20 },
   joinButton: {

@@ -1,5 +1,5 @@
 import { filterCommunities } from '@hidamari/functions/domain/communitySearch.js';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   OptionCard,
@@ -17,7 +17,7 @@ import { CommunityThumbnail } from './CommunityCover.js';
 function CommunityOptions({ searchText, value, onSelect }) {
   const { t } = useTranslation();
   const { joinDetails } = useFormatters();
-  const { formatName, formatSummary } = useCommunityLabels();
+  const { formatName, formatMemberCount } = useCommunityLabels();
   const { communities, query } = useCommunityCatalog();
   const { communityIds } = useMember();
   if (!query.data) return <QueryFallback query={query} />;
@@ -49,7 +49,7 @@ function CommunityOptions({ searchText, value, onSelect }) {
           title={formatName(community)}
           subtitle={joinDetails([
             isJoined(community) && t('communities.joined'),
-            formatSummary(community),
+            formatMemberCount(community.memberCount),
           ])}
           leading={<CommunityThumbnail cover={community.cover} size={44} />}
           isSelected={community.id === value}
@@ -64,7 +64,6 @@ function CommunityOptions({ searchText, value, onSelect }) {
 export function CommunityPickerSheet({ isOpen, onClose, value, onChange }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const deferredSearchText = useDeferredValue(searchText);
 
   function handleClose() {
     setSearchText('');
@@ -90,7 +89,7 @@ export function CommunityPickerSheet({ isOpen, onClose, value, onChange }) {
         />
       }
     >
-      <CommunityOptions searchText={deferredSearchText} value={value} onSelect={handleSelect} />
+      <CommunityOptions searchText={searchText} value={value} onSelect={handleSelect} />
     </Sheet>
   );
 }

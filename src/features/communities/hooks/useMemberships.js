@@ -2,6 +2,7 @@ import { MAX_PINNED_COMMUNITY_COUNT } from '@hidamari/functions/domain/limits.js
 import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isTransientError } from '../../../api/errorCodes.js';
 import { callOperation } from '../../../api/operations.js';
 import { useConfirmation } from '../../../context/ConfirmationContext.js';
 import { useApiClient } from '../../../context/ServicesContext.js';
@@ -18,6 +19,7 @@ const MUTATION_SCOPE = { id: 'communityMembership' };
 const FAILURE_KEY_BY_OPERATION = {
   joinCommunity: 'communities.joinFailed',
   leaveCommunity: 'communities.leaveFailed',
+  setPinnedCommunities: 'communities.pinFailed',
 };
 
 function useMembershipMutation() {
@@ -34,9 +36,8 @@ function useMembershipMutation() {
     onSuccess: (result, { input }) =>
       storeMembershipResult(queryClient, { memberId, communityId: input.communityId, result }),
     onError: (error, { operation, name }) => {
-      const reason = getErrorMessage(error);
-      const failureKey = FAILURE_KEY_BY_OPERATION[operation];
-      showToast(failureKey ? t(failureKey, { name, reason }) : reason, 'error');
+      const reason = isTransientError(error) ? t('communities.retryHint') : getErrorMessage(error);
+      showToast(t(FAILURE_KEY_BY_OPERATION[operation], { name, reason }), 'error');
       // A request whose response was lost may still have changed the count.
       queryClient.invalidateQueries({ queryKey: queryKeys.communities });
     },
