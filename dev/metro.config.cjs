@@ -1,4 +1,8 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const productionConfig = require('../metro.config.cjs');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.resolve(__dirname, '..')] };
+const config = getDefaultConfig(__dirname);
+config.resolver.resolverMainFields = productionConfig.resolver.resolverMainFields;
+
+module.exports = { ...config, watchFolders: [path.resolve(__dirname, '..')] };
