@@ -60,10 +60,10 @@ function MemberProviders({ children }) {
     <StartupProvider>
       <LikeProvider>
         <SendQueueProvider>{children}</SendQueueProvider>
+        <PushReceiver />
       </LikeProvider>
       <LanguageSync />
       <PurchaseRecovery />
-      <PushReceiver />
     </StartupProvider>
   );
 }

@@ -13,6 +13,9 @@ import { useChatPartners } from './hooks/useChatPartners.js';
 import { useChatSummary } from './hooks/useChatSummary.js';
 import { useMessageRows } from './hooks/useMessageRows.js';
 
+// The lists keep the cards fresh, so opening a chat reads one only if none is cached.
+const PARTNER_QUERY_OPTIONS = { refetchOnMount: (query) => !query.state.data };
+
 const isPermissionDenied = ({ error }) =>
   Boolean(error) && getErrorCode(error) === 'permissionDenied';
 
@@ -40,7 +43,7 @@ function Chat({ matchId }) {
   const summaryQuery = useChatSummary(matchId);
   const { rows, query } = useMessageRows(matchId);
   const summary = summaryQuery.data;
-  const [partner] = useChatPartners(summary ? [summary] : []);
+  const [partner] = useChatPartners(summary ? [summary] : [], PARTNER_QUERY_OPTIONS);
   const isLocked = isPermissionDenied(summaryQuery) || isPermissionDenied(query);
   const menu = summary && isMemberActive && (
     <ChatMenu summary={summary} nickname={partner?.nickname ?? summary.partnerNickname} />

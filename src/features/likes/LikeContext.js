@@ -3,6 +3,7 @@ import { MatchDialog } from './components/MatchDialog.js';
 import { useLikeAction } from './hooks/useLikeAction.js';
 
 const LikeContext = createContext(null);
+const DialogMatchIdContext = createContext(null);
 
 /** Owns the like request and the match dialog, which outlive the card that started them. */
 export function LikeProvider({ children }) {
@@ -10,10 +11,15 @@ export function LikeProvider({ children }) {
   const sendLike = useLikeAction(setMatch);
   return (
     <LikeContext value={sendLike}>
-      {children}
+      <DialogMatchIdContext value={match?.matchId ?? null}>{children}</DialogMatchIdContext>
       {match && <MatchDialog match={match} onClose={() => setMatch(null)} />}
     </LikeContext>
   );
+}
+
+/** Returns the id of the match that the dialog is showing, or null. */
+export function useDialogMatchId() {
+  return useContext(DialogMatchIdContext);
 }
 
 /** Returns `sendLike(memberCard)`. */

@@ -7,7 +7,7 @@ import { useCommunityCatalog } from '../../communities/hooks/useCommunityCatalog
 import { useMemberProfile } from '../../profile/hooks/useMemberProfile.js';
 import { SafetyNote } from './SafetyNote.js';
 
-const MAX_COMMUNITY_OPENER_COUNT = 2;
+const COMMUNITY_OPENER_KEYS = ['chat.openers.firstCommunity', 'chat.openers.secondCommunity'];
 
 function useOpeners(partnerId) {
   const { t, i18n } = useTranslation();
@@ -16,10 +16,10 @@ function useOpeners(partnerId) {
   const communityOpeners = (profile?.sharedCommunityIds ?? [])
     .map((communityId) => communitiesById[communityId])
     .filter(Boolean)
-    .slice(0, MAX_COMMUNITY_OPENER_COUNT)
-    .map(({ category, cover, name }) => ({
+    .slice(0, COMMUNITY_OPENER_KEYS.length)
+    .map(({ cover, name }, openerIndex) => ({
       art: cover.art,
-      text: t(`chat.openers.${category}`, { community: name[i18n.language] }),
+      text: t(COMMUNITY_OPENER_KEYS[openerIndex], { community: name[i18n.language] }),
     }));
   return [...communityOpeners, { art: 'sun', text: t('chat.openers.general') }];
 }

@@ -91,7 +91,8 @@ const useStyles = createThemedStyles((colors) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    maxHeight: 132,
+    maxHeight: 124,
+    marginVertical: spacing.xs,
     alignSelf: 'center',
     paddingHorizontal: 0,
     paddingTop: spacing.sm,

@@ -53,8 +53,8 @@ export const MessageRow = memo(function MessageRow(row) {
         isSending={status === 'sending'}
         hasTail={isLastOfGroup}
       />
-      {isMasked && <Caption isOwn={isOwn}>{t('chat.maskedNote')}</Caption>}
       {isLastOfGroup && <MessageStatus {...row} />}
+      {isMasked && <Caption isOwn={isOwn}>{t('chat.maskedNote')}</Caption>}
     </View>
   );
 });

@@ -10,7 +10,7 @@ const STALE_TIME_MS = 30 * 60 * 1000;
 const selectPartners = (results) => results.map(({ data }) => data ?? null);
 
 /** Returns each summary's MemberCard, or null while it loads and for a closed or hidden partner. */
-export function useChatPartners(summaries) {
+export function useChatPartners(summaries, queryOptions) {
   const apiClient = useApiClient();
   const isMemberActive = useMember().status === 'active';
   const loadChatPartner = useMemo(() => createChatPartnerLoader(apiClient), [apiClient]);
@@ -24,6 +24,7 @@ export function useChatPartners(summaries) {
         staleTime: (query) => (query.state.data ? STALE_TIME_MS : 0),
         enabled: isVisible,
         select: (partner) => (isVisible ? partner : null),
+        ...queryOptions,
       };
     }),
     combine: selectPartners,

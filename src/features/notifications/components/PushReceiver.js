@@ -5,6 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useServices } from '../../../context/ServicesContext.js';
 import { useMember } from '../../../context/SessionContext.js';
 import { useStartup } from '../../../context/StartupContext.js';
+import { useDialogMatchId } from '../../likes/LikeContext.js';
 import { useNotificationPermission } from '../hooks/useNotificationPermission.js';
 import { EFFECTS_BY_PUSH_TYPE, invalidateQueriesForPush } from '../pushEffects.js';
 import { PushBanner } from './PushBanner.js';
@@ -22,6 +23,9 @@ function ActivePushReceiver() {
   const queryClient = useQueryClient();
   const memberId = useMember().id;
   const [push, setPush] = useState(null);
+  const dialogMatchId = useDialogMatchId();
+  // The member whose like made the match gets the dialog, before or after the push.
+  if (push?.type === 'match' && push.matchId === dialogMatchId) setPush(null);
   // Registers again on each start once the member has been asked, as push tokens can change.
   useNotificationPermission({ shouldRequest: false });
 
