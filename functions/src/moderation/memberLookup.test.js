@@ -24,6 +24,12 @@ async function findMemberIds(query) {
 }
 
 describe('findMembers', () => {
+  test('includes the profile photo', async () => {
+    expect(await server.listAllItems(moderator, 'findMembers', { query: 'あお' })).toMatchObject([
+      { profilePhoto: { key: expect.stringContaining(member.photoIds[0]) } },
+    ]);
+  });
+
   test.each(['あお', 'ｱｵｲ', ' あおい　ＳＡＴＯ '])('finds a nickname by %j', async (query) => {
     expect(await findMemberIds(query)).toEqual([member.uid]);
   });

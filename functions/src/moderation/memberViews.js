@@ -1,4 +1,5 @@
 import { computeAgeInJst } from '../../domain/age.js';
+import { buildPhotoImage } from '../media/photoFiles.js';
 import { readMemberPhotos } from '../members/memberSources.js';
 import { buildOwnPhoto } from '../photos/listOwnPhotos.js';
 import { createReportsAgainstQuery } from '../safety/reportCases.js';
@@ -29,6 +30,13 @@ export function buildModeratedMember(userSnapshot, now) {
 
 export async function readModeratedMember({ firestore, now }, memberId) {
   return buildModeratedMember(await firestore.doc(`users/${memberId}`).get(), now);
+}
+
+/** The member's first photo that was not rejected, or null. */
+export async function readProfilePhoto({ firestore, mediaStore }, memberId) {
+  const photos = await readMemberPhotos(firestore, memberId);
+  const photo = photos.find(({ review }) => review !== 'rejected');
+  return photo ? buildPhotoImage(mediaStore, photo) : null;
 }
 
 export function buildModeratedPhotos(mediaStore, photos) {
