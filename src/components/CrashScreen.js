@@ -1,6 +1,7 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { discardPersistedQueries } from '../storage/queryPersistence.js';
 import { Screen } from './Screen.js';
 import { StateView } from './StateView.js';
 
@@ -9,6 +10,8 @@ export function CrashScreen({ resetErrorBoundary }) {
   const { t } = useTranslation();
   useEffect(() => {
     hideSplashScreen();
+    // If cached data caused the crash, every retry and restart would repeat it.
+    discardPersistedQueries();
   }, []);
   return (
     <Screen>

@@ -20,7 +20,11 @@ async function saveLastAuthUser(authUser) {
 
 async function openScope(authUser, queryClient) {
   const signUpStorage = await openStorage('signUp');
-  if (!authUser) return { authUser, signUpStorage };
+  if (!authUser) {
+    // An unreadable session leaves no sign-out to erase its data. This scope covers every member.
+    await (await openStorage('member')).destroy();
+    return { authUser, signUpStorage };
+  }
   const memberStorage = await openStorage(`member:${authUser.uid}`);
   queryClient.clear();
   const stopPersistence = await startQueryPersistence(queryClient, memberStorage);

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 
+const ROOT_PREFIX = 'hidamari:';
 const JsonSchema = v.pipe(v.string(), v.parseJson());
 
 async function listKeys(prefix) {
@@ -8,13 +9,25 @@ async function listKeys(prefix) {
   return keys.filter((key) => key.startsWith(prefix));
 }
 
+// One at a time: on Android, one entry that is too large to read fails a whole multiGet.
+async function loadEntries(keys) {
+  const results = await Promise.allSettled(keys.map((key) => AsyncStorage.getItem(key)));
+  return new Map(keys.map((key, index) => [key, results[index].value]));
+}
+
+/** Removes the entry `name` from every scope. */
+export async function removeFromAllScopes(name) {
+  const keys = (await listKeys(ROOT_PREFIX)).filter((key) => key.endsWith(`:${name}`));
+  await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
+}
+
 /**
  * Loads every AsyncStorage entry of `scope` into memory, so that reads are synchronous.
- * `read` returns undefined for an entry that is missing, corrupt or does not match `schema`.
+ * `read` returns undefined for an entry that is missing, unreadable or does not match `schema`.
  */
 export async function openStorage(scope) {
-  const prefix = `hidamari:${scope}:`;
-  const jsonByKey = new Map(await AsyncStorage.multiGet(await listKeys(prefix)));
+  const prefix = `${ROOT_PREFIX}${scope}:`;
+  const jsonByKey = await loadEntries(await listKeys(prefix));
   let isDestroyed = false;
 
   function readEntry(name, schema) {

@@ -1,7 +1,9 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import * as v from 'valibot';
+import { removeFromAllScopes } from './openStorage.js';
 
+const STORAGE_NAME = 'queryCache';
 // Increment when the shape of a cached response changes; a cache of another version is discarded.
 const CACHE_VERSION = '1';
 const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
@@ -62,11 +64,13 @@ function compactClient(persistedClient) {
 
 /** Restores the cache from the member's `storage` and keeps it saved. Resolves to an unsubscribe. */
 export async function startQueryPersistence(queryClient, storage) {
+  let isStopped = false;
   const persister = createAsyncStoragePersister({
-    key: 'queryCache',
+    key: STORAGE_NAME,
     storage: {
       getItem: (name) => storage.read(name, PersistedClientSchema),
-      setItem: storage.write,
+      // A throttled save can follow a crash, and would bring back the cache that caused it.
+      setItem: (name, persistedClient) => isStopped || storage.write(name, persistedClient),
       removeItem: storage.remove,
     },
     serialize: compactClient,
@@ -80,5 +84,13 @@ export async function startQueryPersistence(queryClient, storage) {
     dehydrateOptions: { shouldDehydrateQuery, shouldDehydrateMutation: () => false },
   });
   await restoration;
-  return unsubscribe;
+  return () => {
+    isStopped = true;
+    unsubscribe();
+  };
+}
+
+/** Drafts and unsent messages stay: unlike the cache, they are validated when read. */
+export function discardPersistedQueries() {
+  return removeFromAllScopes(STORAGE_NAME);
 }
