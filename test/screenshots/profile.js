@@ -116,8 +116,10 @@ export default [
       await app.fillField(t('profile.fields.heightCm'), '16');
       await app.pressControl(t('common.save'));
       await app.waitForText(t('validation.heightInvalid'));
+      await app.scrollToText(t('validation.heightInvalid'));
+      await app.capture('edit-error');
       await app.scrollToText(t('profile.edit.contactMasked'));
-      await app.capture('edit-errors');
+      await app.capture('edit-contact-details');
       await app.restart();
       await app.pressControl(t('common.tabs.Me'));
       await app.pressControl(t('profile.me.edit'));
@@ -158,6 +160,8 @@ export default [
       await app.waitForText(t('profile.detail.family'));
       await app.capture('detail');
       await app.pressControl(t('photos.position', { position: 1, total: 3 }));
+      await app.capture('detail-full-screen');
+      await app.page.mouse.dblclick(160, 320, { delay: 40 });
       await app.capture('detail-zoom');
       await app.pressControl(t('common.close'));
       await app.scrollToText(t('profile.fields.partnerHopes'));

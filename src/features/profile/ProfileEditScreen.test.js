@@ -207,3 +207,24 @@ test('ends the sign-up step with a required choice of visibility', async () => {
   );
   expect((await readProfile(member)).intro).toBe('Nice to meet you');
 });
+
+test('adds the family section when eligibility changes to parent during sign-up', async () => {
+  const details = {
+    nickname: 'Mio',
+    prefecture: 'tokyo',
+    gender: 'female',
+    birthDate: '1990-04-01',
+  };
+  const member = await fixtures.createMember({
+    ...details,
+    eligibility: 'open',
+    idStatus: 'none',
+    onboardingStep: 'profile',
+  });
+  const app = await renderApp({ member });
+  await app.fillField(INTRO_LABEL, 'Still here');
+  await fixtures.callOperation(member, 'updateBasicInfo', { ...details, eligibility: 'parent' });
+
+  expect(await screen.findByText('Number of children')).toBeVisible();
+  expect(getInputValue(INTRO_LABEL)).toBe('Still here');
+});

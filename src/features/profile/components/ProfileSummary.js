@@ -52,10 +52,10 @@ export function ProfileSummary({ member }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  summary: { gap: 2 },
+  summary: { gap: spacing.xs },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   name: { flexShrink: 1 },
-  activity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6, marginTop: 2 },
+  activity: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   activityDot: {
     width: 8,
     height: 8,
@@ -64,5 +64,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   activeTodayDot: { backgroundColor: colors.success },
   likeIcon: { marginLeft: 6 },
-  tags: { marginTop: 10 },
+  tags: { marginTop: spacing.sm },
 }));
