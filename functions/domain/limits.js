@@ -32,7 +32,7 @@ export const MAX_FILTER_PREFECTURE_COUNT = 10;
 export const RESULTS_PER_AD = 10;
 export const DAILY_LIKE_LIMIT = 30;
 
-export const MESSAGE_PAGE_SIZE = 20;
+export const MESSAGE_PAGE_SIZE = 30;
 export const MESSAGE_COUNT_TO_UNMASK = 10;
 export const REPORT_COUNT_TO_HIDE = 3;
 export const REPORT_EVIDENCE_MESSAGE_COUNT = 20;
