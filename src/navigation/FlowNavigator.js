@@ -23,7 +23,7 @@ function useNavigationTheme() {
  * A native stack of `screens` (route name → component), starting at the first one or with the
  * history `initialRouteNames`. `Providers` wraps the screens and sheets, and can navigate.
  */
-export function FlowNavigator({ screens, initialRouteNames, Providers = Fragment }) {
+export function FlowNavigator({ screens, initialRouteNames, screenLayout, Providers = Fragment }) {
   const initialState = initialRouteNames && {
     routes: initialRouteNames.map((name) => ({ name })),
   };
@@ -31,7 +31,7 @@ export function FlowNavigator({ screens, initialRouteNames, Providers = Fragment
     <NavigationContainer theme={useNavigationTheme()} initialState={initialState}>
       <Providers>
         <BottomSheetModalProvider>
-          <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+          <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={screenLayout}>
             {Object.entries(screens).map(([name, component]) => (
               <Stack.Screen key={name} name={name} component={component} />
             ))}

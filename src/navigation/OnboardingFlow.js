@@ -11,6 +11,7 @@ import { DeleteAccountScreen } from '../features/settings/DeleteAccountScreen.js
 import { DeletionConfirmationScreen } from '../features/settings/DeletionConfirmationScreen.js';
 import { IdCaptureScreen } from '../features/verification/IdCaptureScreen.js';
 import { FlowNavigator } from './FlowNavigator.js';
+import { MountOnFocus } from './MountOnFocus.js';
 
 const SCREENS = {
   OnboardingBasicInfo: OnboardingBasicInfoScreen,
@@ -25,11 +26,21 @@ const SCREENS = {
   Legal: LegalScreen,
 };
 
+function renderScreenLayout({ children }) {
+  return <MountOnFocus>{children}</MountOnFocus>;
+}
+
 export function OnboardingFlow() {
   const { onboardingStep } = useMember();
   const history = listRouteHistory(
     Object.values(ROUTE_NAME_BY_STEP),
     ROUTE_NAME_BY_STEP[onboardingStep],
   );
-  return <FlowNavigator screens={SCREENS} initialRouteNames={history} />;
+  return (
+    <FlowNavigator
+      screens={SCREENS}
+      initialRouteNames={history}
+      screenLayout={renderScreenLayout}
+    />
+  );
 }
