@@ -18,7 +18,7 @@ export function OnboardingCommunitiesScreen() {
   const isOnline = useIsOnline();
   const catalog = useCommunityCatalog();
   const memberships = useMemberships({ shouldConfirmLeave: false });
-  const { recommendedCommunities, isRanked } = useCommunityRanking(catalog);
+  const { recommendedCommunities, isRanked } = useCommunityRanking(catalog, memberships.joinedIds);
   const { completeStep, isCompleting } = useOnboardingStep('communities');
   const [suggestionCount, setSuggestionCount] = useState(SUGGESTIONS_PER_PAGE);
   // Recommendations leave out what was joined before this step was reopened.

@@ -47,7 +47,7 @@ export function BrowsePane({ catalog, memberships }) {
   const [searchText, setSearchText] = useState('');
   const isSearching = !isBlankText(searchText);
   const { recommendedCommunities, popularCommunities, isRanked, resetRanking } =
-    useCommunityRanking(catalog);
+    useCommunityRanking(catalog, memberships.joinedIds);
   useScrollToTop(listRef);
   useEffect(() => navigation.addListener('tabPress', resetRanking), [navigation, resetRanking]);
 

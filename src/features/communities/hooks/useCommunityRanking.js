@@ -9,8 +9,8 @@ import { useOwnDocument } from '../../../hooks/useOwnDocument.js';
  * Orders the catalog by recommendation and by popularity. The order is fixed until `resetRanking`,
  * so that a card does not move or vanish under the finger that has just joined it.
  */
-export function useCommunityRanking({ communities, communitiesById }) {
-  const user = useMember();
+export function useCommunityRanking({ communities, communitiesById }, joinedIds) {
+  const user = { ...useMember(), communityIds: joinedIds };
   const isOnline = useIsOnline();
   const profileQuery = useOwnDocument('profiles');
   const [ranking, setRanking] = useState(null);
