@@ -50,7 +50,7 @@ export default [
       const app = await openApp({ member });
       await openAccountDeletion(app);
       await app.waitForText(/runs until|まで有効です/);
-      await app.capture('deletion', { height: 1120 });
+      await app.capture('deletion', { height: 1200 });
       await confirmDeletion(app, { password: '', confirmationWord: 'OK' });
       await app.waitForText(t('validation.deletionWordMismatch'));
       await app.capture('deletion-invalid');

@@ -9,6 +9,7 @@ import {
 } from '../../components/index.js';
 import { HelplineRow } from './components/HelplineRow.js';
 import { SafetyTip } from './components/SafetyTip.js';
+import HELPLINES from './helplines.json';
 
 const TIPS = [
   { topic: 'children', art: 'teddy-bear', gradientIndex: 1 },
@@ -16,15 +17,6 @@ const TIPS = [
   { topic: 'money', art: 'purse', gradientIndex: 3 },
   { topic: 'firstDate', art: 'hot-beverage', gradientIndex: 0 },
   { topic: 'introduction', art: 'seedling', gradientIndex: 4 },
-];
-
-const HELPLINES = [
-  { helpline: 'emergency', phoneNumber: '110', tone: 'danger' },
-  { helpline: 'policeAdvice', phoneNumber: '#9110' },
-  { helpline: 'childWelfare', phoneNumber: '189' },
-  { helpline: 'partnerViolence', phoneNumber: '#8008' },
-  { helpline: 'sexualViolence', phoneNumber: '#8891' },
-  { helpline: 'consumer', phoneNumber: '188' },
 ];
 
 export function SafetyGuideScreen() {
