@@ -13,6 +13,7 @@ import { createJpegBase64 } from '../support/server/testImages.js';
 
 const OPERATIONS = { ...apiOperations, ...uploadOperations };
 const HUGE_TEXT = 'a'.repeat(200_000);
+const HALF_EMOJI_TEXT = 'a\ud83d';
 const HUGE_LIST = Array(200_000).fill(null);
 
 const server = createTestServer();
@@ -52,7 +53,7 @@ function listMalformedValues(fieldName) {
   if (fieldName.endsWith('Base64')) return [-1.5, ['a']];
   if (fieldName.endsWith('Id')) return [-1.5, ['a'], HUGE_TEXT, '', 'users/a', '..', '__a__'];
   if (fieldName.endsWith('Ids')) return [-1.5, 'a', ['users/a'], HUGE_LIST];
-  return [-1.5, HUGE_TEXT];
+  return [-1.5, HUGE_TEXT, HALF_EMOJI_TEXT];
 }
 
 function listMalformedInputs(validInput) {
