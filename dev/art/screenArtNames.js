@@ -1,12 +1,10 @@
 // Iconify names of the Fluent Emoji Flat images that screens use. Community covers are read from
 // the catalog. Run `npm run art` after changing either.
 export const SCREEN_ART_NAMES = [
-  'bell',
   'bouquet',
   'broom',
   'bust-in-silhouette',
   'camera',
-  'check-mark-button',
   'cloud-with-rain',
   'dove',
   'envelope',
@@ -21,13 +19,11 @@ export const SCREEN_ART_NAMES = [
   'love-letter',
   'magnifying-glass-tilted-left',
   'party-popper',
-  'people-hugging',
   'purse',
   'satellite-antenna',
   'seedling',
   'shield',
   'sparkling-heart',
-  'spiral-calendar',
   'sunflower',
   'teddy-bear',
   'warning',
