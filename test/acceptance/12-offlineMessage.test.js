@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { signInWithEmailAndPassword, signOut } from 'firebase/auth';
 import { sendMessage as writeMessage } from '../../src/api/messages.js';
 import {
   createMatchedMembers,
   expectDeliveredMessages,
+  listMessages,
   openChat,
   readChatSummary,
   renderChat,
@@ -79,4 +81,19 @@ test('Delete discards a failed message after a confirmation', async () => {
   await app.pressControl('Delete');
 
   await app.waitForTextToDisappear('Never mind');
+});
+
+test('a failed message is neither shown nor sent after the partner signs in on the same phone', async () => {
+  const { app, woman, man, matchId } = await sendWhileOffline('Private');
+  const { auth } = app.getServices().apiClient;
+
+  await signOut(auth);
+  await app.waitForTextToDisappear('Private');
+  await app.goOnline();
+  await signInWithEmailAndPassword(auth, man.email, man.password);
+  await openChat(app, woman);
+
+  await app.waitForText('You matched with Aoi');
+  expect(await AsyncStorage.getItem(`hidamari:member:${woman.uid}:sendQueue`)).toBeNull();
+  expect(await listMessages(matchId)).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { TEST_LOGINS } from '../../dev/seed/logins.js';
 import * as fixtures from '../support/fixtures/index.js';
+import { writeMessageHistory } from '../support/writeMessageHistory.js';
 
 const MINUTE_MS = 60_000;
 
@@ -90,7 +91,7 @@ export default [
     async run(context) {
       const { woman, man } = await createPair(context.language);
       const app = await openChat(context, woman, man);
-      await app.waitForText(/How did you|きっかけ|weekends|お休み/);
+      await app.waitForText(/Child dates OK|子連れデートOK/);
       await app.capture('first-message');
       await app.pressControl(context.t('common.back'));
       await app.capture('list-new-match');
@@ -119,6 +120,39 @@ export default [
       await app.capture('menu');
       await app.pressControl(t('chat.unmatch'));
       await app.capture('unmatch');
+    },
+  },
+  {
+    name: 'history',
+    async run(context) {
+      const { t, language } = context;
+      const pair = await createPair(language);
+      const { woman, man } = pair;
+      await writeMessageHistory(fixtures, pair, 25, { body: TEXTS[language].lines[0] });
+      const app = await openChat(context, woman, man);
+      await app.waitForText(TEXTS[language].lines[0]);
+      await app.page.mouse.move(160, 300);
+      await app.page.mouse.wheel(0, -900);
+      const jumpButton = app.page.getByLabel(t('chat.jumpToLatest'));
+      await jumpButton.waitFor();
+      await fixtures.sendMessage(man, woman, TEXTS[language].reply);
+      await jumpButton.getByText('1').waitFor();
+      await app.capture('scrolled-up');
+    },
+  },
+  {
+    name: 'suspended',
+    async run({ openApp, t, language }) {
+      const { woman, man } = await createConversation(language);
+      const reason = { code: 'spam', note: null };
+      await fixtures.callAsModerator('suspendMember', { memberId: woman.uid, reason });
+      const app = await openApp({ member: woman });
+      await app.pressControl(/chats|トーク/i);
+      await app.waitForText(man.nickname);
+      await app.capture('suspended-list');
+      await app.pressControl(new RegExp(`^${man.nickname}`));
+      await app.waitForText(t('chat.maskedNote'));
+      await app.capture('suspended');
     },
   },
   {

@@ -37,7 +37,7 @@ export function useChatActions({ matchId, isMuted }, partner) {
     const isConfirmed = await requestConfirmation({
       art: 'leaf-fluttering-in-wind',
       title: t('chat.unmatchTitle', { nickname: partner.nickname }),
-      message: t('chat.unmatchMessage'),
+      message: t('chat.unmatchMessage', { nickname: partner.nickname }),
       confirmLabel: t('chat.unmatch'),
       isDestructive: true,
     });
