@@ -10,13 +10,14 @@ import { useOwnDocument } from '../../../hooks/useOwnDocument.js';
  * so that a card does not move or vanish under the finger that has just joined it.
  */
 export function useCommunityRanking({ communities, communitiesById }, joinedIds) {
-  const user = { ...useMember(), communityIds: joinedIds };
+  const member = useMember();
   const isOnline = useIsOnline();
   const profileQuery = useOwnDocument('profiles');
   const [ranking, setRanking] = useState(null);
 
   const isProfileLoading = profileQuery.data === undefined && isOnline && !profileQuery.error;
   if (!ranking && communities.length > 0 && !isProfileLoading) {
+    const user = { ...member, communityIds: joinedIds };
     const profile = profileQuery.data ?? createBlankProfile(user.eligibility);
     setRanking({
       recommendedIds: recommendCommunities({ communities, user, profile }).map(({ id }) => id),
