@@ -57,7 +57,6 @@ function ReasonForm({ action, resolvedCount, isOpen, pendingReasonCode, onSubmit
         {t('moderation.reason.choose')}
       </AppText>
       <View style={styles.presets}>
-        {' '}
         {reasonCodes
           .filter((code) => code !== WRITTEN_REASON_CODE)
           .map((code) => (
