@@ -17,14 +17,8 @@ function createPreviewFields({ body, senderId, sentAt }) {
   return { lastMessage: { body, senderId, sentAt }, hasMessages: true, updatedAt: sentAt };
 }
 
-// Read outside the transaction: locking documents that every delivery writes stalls it for seconds.
-async function readDeliveryState(context, { matchReference, messageReference }) {
-  const { firestore } = context;
-  const [matchSnapshot, messageSnapshot] = await firestore.getAll(matchReference, messageReference);
-  if (!matchSnapshot.exists || messageSnapshot.get('deliveryStatus') !== 'pending') return null;
-
-  const message = messageSnapshot.data();
-  const recipientId = getPartnerId(matchSnapshot.data(), message.senderId);
+// Not through the transaction: locking documents that every delivery writes stalls it for seconds.
+async function readDeliveryState(firestore, message, recipientId) {
   const [[senderSummary, recipientSummary], usage] = await Promise.all([
     firestore.getAll(
       getChatSummaryReference(firestore, message.senderId, recipientId),
@@ -58,18 +52,22 @@ function writeDelivery(transaction, messageReference, deliveryState) {
   incrementRateLimitUsage(transaction, usage);
 }
 
-/** Resolves to true if this call delivered the message. */
-function deliverOrReject({ firestore, now }, { matchReference, messageReference }, deliveryState) {
-  const { senderId } = deliveryState.message;
+/** Resolves to the delivery state if this call delivered the message, and otherwise to null. */
+function deliverOrReject({ firestore, now }, matchSnapshot, messageSnapshot) {
+  const senderId = messageSnapshot.get('senderId');
+  const recipientId = getPartnerId(matchSnapshot.data(), senderId);
   return firestore.runTransaction(async (transaction) => {
-    const [message, match, sender, subscription] = await transaction.getAll(
-      messageReference,
-      matchReference,
-      firestore.doc(`users/${senderId}`),
-      getSubscriptionReference(firestore, senderId),
-    );
+    const [[message, match, sender, subscription], deliveryState] = await Promise.all([
+      transaction.getAll(
+        messageSnapshot.ref,
+        matchSnapshot.ref,
+        firestore.doc(`users/${senderId}`),
+        getSubscriptionReference(firestore, senderId),
+      ),
+      readDeliveryState(firestore, messageSnapshot.data(), recipientId),
+    ]);
     // Triggers are at-least-once; skip unless deliveryStatus is still 'pending'.
-    if (message.get('deliveryStatus') !== 'pending') return false;
+    if (message.get('deliveryStatus') !== 'pending') return null;
 
     const restriction = getSendRestriction({
       user: sender.data(),
@@ -80,11 +78,11 @@ function deliverOrReject({ firestore, now }, { matchReference, messageReference 
     const errorCode =
       restriction ?? (deliveryState.usage.remainingCount > 0 ? null : 'messageRateLimited');
     if (errorCode) {
-      transaction.update(messageReference, { deliveryStatus: 'rejected', errorCode });
-      return false;
+      transaction.update(message.ref, { deliveryStatus: 'rejected', errorCode });
+      return null;
     }
-    writeDelivery(transaction, messageReference, deliveryState);
-    return true;
+    writeDelivery(transaction, message.ref, deliveryState);
+    return deliveryState;
   });
 }
 
@@ -108,12 +106,13 @@ async function restoreNewestPreview(firestore, { matchId, messageId }, summaries
 /** Delivers a pending message to its recipient, or marks it rejected with an errorCode. */
 export async function deliverMessage(context, { matchId, messageId }) {
   const matchReference = context.firestore.doc(`matches/${matchId}`);
-  const references = {
+  const [match, message] = await context.firestore.getAll(
     matchReference,
-    messageReference: matchReference.collection('messages').doc(messageId),
-  };
-  const deliveryState = await readDeliveryState(context, references);
-  if (!deliveryState || !(await deliverOrReject(context, references, deliveryState))) return;
+    matchReference.collection('messages').doc(messageId),
+  );
+  if (!match.exists || message.get('deliveryStatus') !== 'pending') return;
+  const deliveryState = await deliverOrReject(context, match, message);
+  if (!deliveryState) return;
 
   const { recipientId, senderSummary, recipientSummary } = deliveryState;
   await Promise.all([
