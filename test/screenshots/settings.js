@@ -9,7 +9,7 @@ export default [
       const app = await openApp({ member: TEST_LOGINS.woman });
       await openSettings(app);
       await app.waitForText(TEST_LOGINS.woman.email);
-      await app.capture('settings', { height: 1500 });
+      await app.capture('settings', { height: 1560 });
       for (const [captureName, rowTitle] of [
         ['language', t('settings.language.title')],
         ['support', t('settings.support.title')],
