@@ -1,11 +1,13 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, radii, spacing } from '../theme/index.js';
+import { createThemedStyles, MAX_CHROME_FONT_SCALE, radii, spacing } from '../theme/index.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
+import { SheetLayer } from './SheetHost.js';
+import { SheetScrollView } from './SheetScrollView.js';
 
 const TALL_SNAP_POINTS = ['100%'];
 // Only a vertical drag moves the sheet, which leaves horizontal drags to sliders inside it.
@@ -78,7 +80,12 @@ export function Sheet({
   const topSection = (
     <View style={styles.top}>
       <View style={styles.titleRow}>
-        <AppText variant="heading" role="heading" style={styles.title}>
+        <AppText
+          variant="heading"
+          role="heading"
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <IconButton variant="plain" icon="close" label={t('common.close')} onPress={onClose} />
@@ -102,6 +109,7 @@ export function Sheet({
       failOffsetX={DRAG_THRESHOLDS}
       enableContentPanningGesture={isContentDraggable}
       keyboardBlurBehavior="restore"
+      containerComponent={SheetLayer}
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
@@ -110,11 +118,11 @@ export function Sheet({
       <IsInSheetContext value>
         <View role="dialog" aria-modal onAccessibilityEscape={onClose} style={styles.dialog}>
           {isTall && topSection}
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <SheetScrollView>
             {!isTall && topSection}
             <View style={styles.content}>{children}</View>
             {!isTall && bottomSection}
-          </BottomSheetScrollView>
+          </SheetScrollView>
           {isTall && bottomSection}
         </View>
       </IsInSheetContext>

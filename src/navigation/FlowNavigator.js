@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Fragment, useMemo } from 'react';
+import { SheetHost } from '../components/SheetHost.js';
 import { useTheme } from '../theme/index.js';
 
 const Stack = createNativeStackNavigator();
@@ -30,13 +30,13 @@ export function FlowNavigator({ screens, initialRouteNames, screenLayout, Provid
   return (
     <NavigationContainer theme={useNavigationTheme()} initialState={initialState}>
       <Providers>
-        <BottomSheetModalProvider>
+        <SheetHost>
           <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={screenLayout}>
             {Object.entries(screens).map(([name, component]) => (
               <Stack.Screen key={name} name={name} component={component} />
             ))}
           </Stack.Navigator>
-        </BottomSheetModalProvider>
+        </SheetHost>
       </Providers>
     </NavigationContainer>
   );

@@ -60,36 +60,35 @@ function CommunityOptions({ searchText, value, onSelect }) {
   );
 }
 
+// The text lives inside the sheet's portal: state that crosses it reaches a controlled input one
+// render late, which interrupts IME composition.
+function CommunitySearch(optionProps) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  return (
+    <>
+      <SearchField
+        label={t('communities.searchLabel')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <CommunityOptions searchText={searchText} {...optionProps} />
+    </>
+  );
+}
+
 /** Chooses one community id, or null for any. Joined communities come first. */
 export function CommunityPickerSheet({ isOpen, onClose, value, onChange }) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-
-  function handleClose() {
-    setSearchText('');
-    onClose();
-  }
 
   function handleSelect(communityId) {
-    handleClose();
+    onClose();
     onChange(communityId);
   }
 
   return (
-    <Sheet
-      isTall
-      isOpen={isOpen}
-      onClose={handleClose}
-      title={t('communities.picker.title')}
-      header={
-        <SearchField
-          label={t('communities.searchLabel')}
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      }
-    >
-      <CommunityOptions searchText={searchText} value={value} onSelect={handleSelect} />
+    <Sheet isTall isOpen={isOpen} onClose={onClose} title={t('communities.picker.title')}>
+      <CommunitySearch value={value} onSelect={handleSelect} />
     </Sheet>
   );
 }
