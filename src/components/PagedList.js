@@ -6,6 +6,7 @@ import { useErrorMessage } from '../hooks/useErrorMessage.js';
 import { useErrorToast } from '../hooks/useErrorToast.js';
 import { useIsOnline } from '../hooks/useIsOnline.js';
 import { spacing, useTheme } from '../theme/index.js';
+import { ListCell } from './ListCell.js';
 import { Notice } from './Notice.js';
 import { QueryFallback } from './QueryFallback.js';
 
@@ -26,7 +27,8 @@ function PagingFooter({ query }) {
     return (
       <ActivityIndicator
         color={colors.accent}
-        aria-label={t('common.loading')}
+        accessible
+        accessibilityLabel={t('common.loading')}
         style={styles.footer}
       />
     );
@@ -71,6 +73,7 @@ export function PagedList({ list, skeleton, emptyState, contentContainerStyle, .
     <FlashList
       data={items}
       keyExtractor={getItemId}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={RowSeparator}
       ListEmptyComponent={
         query.data ? emptyState : <QueryFallback query={query} skeleton={skeleton} />

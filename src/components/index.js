@@ -16,6 +16,7 @@ export * from './HeroCard.js';
 export * from './Icon.js';
 export * from './IconButton.js';
 export * from './ImageViewer.js';
+export * from './ListCell.js';
 export * from './ListRow.js';
 export * from './Logo.js';
 export * from './MemberPhoto.js';

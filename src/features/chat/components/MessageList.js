@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, Button, IconButton } from '../../../components/index.js';
+import { AppText, Button, IconButton, ListCell } from '../../../components/index.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { radii, shadows, sizes, spacing, useTheme } from '../../../theme/index.js';
 import { ChatScrollView } from './ChatScrollView.js';
@@ -37,7 +37,9 @@ function OlderMessagesStatus({ query }) {
   if (query.isFetchNextPageError) {
     return <Button variant="text" label={t('chat.loadOlder')} onPress={query.fetchNextPage} />;
   }
-  return <ActivityIndicator color={colors.accent} aria-label={t('common.loading')} />;
+  return (
+    <ActivityIndicator color={colors.accent} accessible accessibilityLabel={t('common.loading')} />
+  );
 }
 
 export function MessageList({ listRef, rows, query }) {
@@ -69,6 +71,7 @@ export function MessageList({ listRef, rows, query }) {
         keyExtractor={getRowId}
         getItemType={getRowType}
         renderItem={renderRow}
+        CellRendererComponent={ListCell}
         renderScrollComponent={ChatScrollView}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         ListHeaderComponent={listHeader}
