@@ -1,12 +1,22 @@
 import { Text } from 'react-native';
-import { typography, useTheme } from '../theme/index.js';
+import { MAX_CHROME_FONT_SCALE, MAX_FONT_SCALE, typography, useTheme } from '../theme/index.js';
 
 /** `variant` is a key of `typography`; `color` is a colour token. */
-export function AppText({ variant = 'body', color = 'text', isCentered, style, ...textProps }) {
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  'aria-live': liveRegion,
+  style,
+  ...textProps
+}) {
   const { colors } = useTheme();
   const alignment = isCentered && { textAlign: 'center' };
   return (
     <Text
+      // Unlike View, Text does not translate aria-live.
+      accessibilityLiveRegion={liveRegion}
+      maxFontSizeMultiplier={variant === 'title' ? MAX_CHROME_FONT_SCALE : MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color] }, alignment, style]}
       {...textProps}
     />

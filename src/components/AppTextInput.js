@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext } from 'react';
 import { TextInput } from 'react-native';
-import { useTheme } from '../theme/index.js';
+import { MAX_FONT_SCALE, useTheme } from '../theme/index.js';
 import { IsInSheetContext } from './Sheet.js';
 
 /** A themed TextInput. Inside a Sheet it is the variant that moves the sheet above the keyboard. */
@@ -13,6 +13,7 @@ export function AppTextInput(inputProps) {
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}
       keyboardAppearance={colorScheme}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...inputProps}
     />
   );

@@ -25,7 +25,7 @@ export function Field({ ref, label, hint, errorCode, footer, children, style }) 
       )}
       {children}
       {errorCode && (
-        <View role="alert" accessible style={styles.error}>
+        <View role="alert" accessible aria-live="polite" style={styles.error}>
           <Icon name="alert-circle" size={17} color="danger" />
           <AppText variant="caption" color="danger" style={styles.errorText}>
             {t([`validation.${errorCode}`, `errors.${errorCode}`, 'errors.invalidInput'])}

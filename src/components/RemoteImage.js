@@ -12,6 +12,7 @@ export function RemoteImage({ image, isThumbnail = false, label = '', ...imagePr
       // Clears a recycled list cell at once, so it never shows the previous member's photo.
       recyclingKey={cacheKey}
       transition={durationsMs.fast}
+      accessible={label !== ''}
       alt={label}
       {...imageProps}
     />

@@ -1,5 +1,11 @@
 import { View } from 'react-native';
-import { createThemedStyles, radii, sizes, spacing } from '../theme/index.js';
+import {
+  createThemedStyles,
+  MAX_CHROME_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from '../theme/index.js';
 import { AppText } from './AppText.js';
 import { Touchable } from './Touchable.js';
 
@@ -30,6 +36,7 @@ export function SegmentedControl({ label, options, value, onChange, isTabList = 
                 variant="bodyStrong"
                 color={isSelected ? 'onAccent' : 'textMuted'}
                 isCentered
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
                 style={styles.label}
               >
                 {option.label}

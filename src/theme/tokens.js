@@ -33,5 +33,8 @@ export const typography = {
 
 export const durationsMs = { fast: 150, normal: 250 };
 
-/** Cap for text in chrome of a fixed height: headers, badges and the tab bar. */
+/** Cap for all text. iOS goes up to 3.6, at which a word no longer fits on a line. */
+export const MAX_FONT_SCALE = 2;
+
+/** Cap for text that is large already or has a fixed space: titles, headers, badges and tabs. */
 export const MAX_CHROME_FONT_SCALE = 1.3;

@@ -10,7 +10,11 @@ export function LaunchScreen() {
   return (
     <Screen isScrollable={false} contentStyle={styles.content}>
       <Logo size={96} />
-      <ActivityIndicator color={colors.accent} aria-label={t('common.loading')} />
+      <ActivityIndicator
+        color={colors.accent}
+        accessible
+        accessibilityLabel={t('common.loading')}
+      />
     </Screen>
   );
 }

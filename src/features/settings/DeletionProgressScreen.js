@@ -42,7 +42,8 @@ export function DeletionProgressScreen() {
         {!isInterrupted && (
           <ActivityIndicator
             color={colors.accent}
-            aria-label={t('common.loading')}
+            accessible
+            accessibilityLabel={t('common.loading')}
             style={styles.spinner}
           />
         )}

@@ -22,6 +22,8 @@ function getTextContent(element) {
 
 export function getControlName(element) {
   const { accessibilityLabel, 'aria-label': ariaLabel } = element.props;
+  // On a phone, aria-label has no effect on a Switch.
+  if (isSwitch(element)) return accessibilityLabel ?? '';
   return (ariaLabel ?? accessibilityLabel ?? getTextContent(element)).trim();
 }
 
@@ -49,6 +51,15 @@ function getComponentPath(element) {
     if (componentName) componentNames.unshift(componentName);
   }
   return componentNames.join(' > ');
+}
+
+/** A browser renders a string in any element; on a phone one outside of Text is an error. */
+export function listBareStrings(node = screen.toJSON()) {
+  if (typeof node === 'string') return [`The string "${node}" is not inside a Text`];
+  if (node.type === 'Text') return [];
+  return (Array.isArray(node) ? node : (node.children ?? [])).flatMap((child) =>
+    listBareStrings(child),
+  );
 }
 
 export function listAccessibilityViolations() {

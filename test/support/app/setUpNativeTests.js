@@ -3,7 +3,7 @@ import { configure, screen } from '@testing-library/react-native';
 import { format } from 'node:util';
 import { FIRESTORE_CONNECTION_LOG_PATTERN } from '../expectedLogs.js';
 import { unmountAndCleanUp } from './cleanupTasks.js';
-import { listAccessibilityViolations } from './controls.js';
+import { listAccessibilityViolations, listBareStrings } from './controls.js';
 import { closeConnections, installNetwork, operationFaults } from './network.js';
 
 const ASYNC_TIMEOUT_MS = 30_000;
@@ -28,10 +28,10 @@ console.error = (...parameters) => {
 
 afterEach(async () => {
   const isRendered = !screen.isDetached && screen.toJSON() !== null;
-  const violations = isRendered ? listAccessibilityViolations() : [];
+  const violations = isRendered ? [...listAccessibilityViolations(), ...listBareStrings()] : [];
 
   await unmountAndCleanUp();
-  closeConnections();
+  await closeConnections();
   operationFaults.clearFaults();
   await AsyncStorage.clear();
 

@@ -2,7 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon, Tag, Touchable } from '../../../components/index.js';
 import { useFormatters } from '../../../hooks/useFormatters.js';
-import { createThemedStyles, radii, shadows, spacing } from '../../../theme/index.js';
+import {
+  createThemedStyles,
+  MAX_CHROME_FONT_SCALE,
+  radii,
+  shadows,
+  spacing,
+} from '../../../theme/index.js';
 
 export function PlanOption({ plan, isSelected, ...touchableProps }) {
   const { t } = useTranslation();
@@ -34,7 +40,9 @@ export function PlanOption({ plan, isSelected, ...touchableProps }) {
       </View>
       <View style={styles.prices}>
         {saving && <Tag label={saving} style={styles.saving} />}
-        <AppText variant="header">{price}</AppText>
+        <AppText variant="header" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
+          {price}
+        </AppText>
       </View>
     </Touchable>
   );

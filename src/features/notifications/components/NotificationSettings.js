@@ -42,7 +42,8 @@ function ToggleRow({ toggle, settings, savedAt }) {
       title={title}
       trailing={
         <Switch
-          aria-label={title}
+          // Switch does not translate aria-label.
+          accessibilityLabel={title}
           value={isEnabled}
           disabled={!isOnline || !settings}
           onValueChange={(value) => update.mutate(value)}

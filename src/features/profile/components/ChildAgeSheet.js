@@ -2,7 +2,13 @@ import { MAX_CHILD_AGE } from '@hidamari/functions/domain/limits.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Button, Sheet, Touchable } from '../../../components/index.js';
-import { createThemedStyles, radii, sizes, spacing } from '../../../theme/index.js';
+import {
+  createThemedStyles,
+  MAX_CHROME_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+} from '../../../theme/index.js';
 
 const AGES = Array.from({ length: MAX_CHILD_AGE + 1 }, (_, age) => age);
 
@@ -38,7 +44,12 @@ export function ChildAgeSheet({ value, onChange, ...sheetProps }) {
             style={styles.cell}
           >
             <View style={[styles.option, age === value && styles.selected]}>
-              <AppText variant="bodyStrong" color={age === value ? 'onAccent' : 'text'} isCentered>
+              <AppText
+                variant="bodyStrong"
+                color={age === value ? 'onAccent' : 'text'}
+                isCentered
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+              >
                 {t('profile.childAge', { age })}
               </AppText>
             </View>

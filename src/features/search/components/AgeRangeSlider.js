@@ -27,7 +27,8 @@ function Bound({ label, valueText, onStep }) {
   return (
     <View
       accessible
-      role="slider"
+      // On iOS, role="slider" lacks the trait that enables the increment and decrement gestures.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={valueText}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
