@@ -1,11 +1,11 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import NetInfo from '@react-native-community/netinfo';
 import { Camera, CameraView } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { openSettings } from 'expo-linking';
 import PagerView from 'react-native-pager-view';
 import { encodeJpeg } from './device/encodeJpeg.js';
 import { pickPhoto } from './device/pickPhoto.js';
+import { subscribeToConnectivity } from './device/subscribeToConnectivity.js';
 
 async function requestCameraPermission() {
   const { granted } = await Camera.requestCameraPermissionsAsync();
@@ -18,11 +18,6 @@ async function getFileSize(uri) {
 
 function deleteFile(uri) {
   new File(uri).delete();
-}
-
-function subscribeToConnectivity(listener) {
-  // isConnected is null until the first check, which counts as online.
-  return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
 }
 
 export const nativeDeviceModules = {
