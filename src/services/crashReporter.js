@@ -10,6 +10,8 @@ Sentry.init({
   sendDefaultPii: false,
   // Breadcrumbs record URLs, tapped labels and log output, which can identify members.
   maxBreadcrumbs: 0,
+  // `extra` holds the fields of a thrown object, and `user` the id of the installation.
+  beforeSend: ({ breadcrumbs, extra, request, user, ...event }) => event,
 });
 
 export const crashReporter = { captureException: (error) => Sentry.captureException(error) };

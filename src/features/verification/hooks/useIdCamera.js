@@ -17,9 +17,10 @@ export function useIdCamera(onCapture) {
 
   async function takePicture() {
     const picture = await cameraRef.current.takePictureAsync();
-    const jpeg = await encodeJpeg(picture, MAX_IMAGE_EDGE_PX);
     // Both calls write to the cache directory, where an ID image must not remain.
-    deleteFile(picture.uri);
+    const jpeg = await encodeJpeg(picture, MAX_IMAGE_EDGE_PX).finally(() =>
+      deleteFile(picture.uri),
+    );
     deleteFile(jpeg.uri);
     return jpeg.base64;
   }
