@@ -11,6 +11,8 @@ const PERMISSION_TEXTS = {
 };
 
 const APPLICATION_ID = 'jp.hidamari.app';
+// A development build loads its bundle and reaches the emulators over HTTP on the local network.
+const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
 
 export default {
   name: 'Hidamari',
@@ -31,7 +33,13 @@ export default {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: isDevelopmentBuild,
+      },
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -39,6 +47,7 @@ export default {
     // The cache holds chats and other members' profiles, which must not reach a cloud backup.
     allowBackup: false,
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -56,6 +65,7 @@ export default {
         barcodeScannerEnabled: false,
       },
     ],
+    ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],
     [
       'expo-image-picker',
       {

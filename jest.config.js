@@ -61,7 +61,7 @@ export default {
       displayName: 'server',
       testMatch: [
         '<rootDir>/{functions,dev}/**/*.test.js',
-        '<rootDir>/test/{rules,server,support}/**/*.test.js',
+        '<rootDir>/test/{config,rules,server,support}/**/*.test.js',
       ],
     },
     createNativeProject('ios', iosPreset),
