@@ -1,4 +1,4 @@
-const ERROR_CODE_BY_FIREBASE_CODE = {
+export const ERROR_CODE_BY_FIREBASE_CODE = {
   'auth/email-already-in-use': 'emailInUse',
   'auth/invalid-credential': 'invalidCredentials',
   'auth/invalid-email': 'emailInvalid',
