@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { browserLocalPersistence, signInWithEmailAndPassword, signOut } from 'firebase/auth';
+import { disableNetwork } from 'firebase/firestore';
 import { TextInput } from 'react-native';
 import App from '../../App.js';
 import { encodeJpeg } from '../../src/services/device/encodeJpeg.js';
@@ -41,7 +42,7 @@ export function renderPreviewApp({ host, ports }) {
       subscribeToConnectivity,
     },
   });
-  const { auth } = services.apiClient;
+  const { auth, firestore } = services.apiClient;
 
   // The handle through which browser tests and the screenshot script drive the page.
   window.hidamariPreview = {
@@ -50,6 +51,7 @@ export function renderPreviewApp({ host, ports }) {
       return (await signInWithEmailAndPassword(auth, email, password)).user.uid;
     },
     signOut: () => signOut(auth),
+    closeListeners: () => disableNetwork(firestore),
     setFakeState(changes) {
       const overrides = { ...readStoredOverrides(), ...changes };
       sessionStorage.setItem(FAKE_STATE_STORAGE_KEY, JSON.stringify(overrides));

@@ -2,6 +2,7 @@ import { createOperationFaults } from '../operationFaults.js';
 
 const { http, networkGlobals, XMLHttpRequest } = globalThis.nodeBridge;
 const httpAgent = new http.Agent();
+const pendingBeacons = [];
 
 export const operationFaults = createOperationFaults();
 
@@ -24,14 +25,23 @@ async function fetchWithFaults(url, options) {
   throw new TypeError('Network request failed');
 }
 
+// Firestore closes its channel with a beacon. The emulator keeps queueing messages for a channel
+// that was never closed, and a few hundred of those slow every other listener to a halt.
+function sendBeacon(url) {
+  pendingBeacons.push(networkGlobals.fetch(url, { method: 'POST' }));
+  return true;
+}
+
 /** Replaces the preset's network mocks with Node's real implementations. */
 export function installNetwork() {
   Object.assign(globalThis, networkGlobals, {
     fetch: fetchWithFaults,
     XMLHttpRequest: AppXmlHttpRequest,
+    navigator: { ...globalThis.navigator, sendBeacon },
   });
 }
 
-export function closeConnections() {
+export async function closeConnections() {
+  await Promise.all(pendingBeacons.splice(0));
   httpAgent.destroy();
 }

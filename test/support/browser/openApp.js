@@ -67,6 +67,12 @@ export async function openApp(browser, { member, language = 'en', fakeState = {}
     }
   }
 
+  // The emulator keeps queueing messages for a page that disappears with its listeners open.
+  async function unloadPage() {
+    await callPreview('closeListeners');
+    await page.goto('about:blank');
+  }
+
   await loadPage();
   if (member) await callPreview('signIn', member.email, member.password);
   await setFakeState(fakeState);
@@ -81,7 +87,7 @@ export async function openApp(browser, { member, language = 'en', fakeState = {}
     goOffline: () => setFakeState({ isOffline: true }),
     goOnline: () => setFakeState({ isOffline: false }),
     setNextPhoto: (photo) => callPreview('setNextPhoto', photo),
-    restart: loadPage,
-    close: () => context.close(),
+    restart: () => unloadPage().then(loadPage),
+    close: () => unloadPage().finally(() => context.close()),
   };
 }
