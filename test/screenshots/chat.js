@@ -57,6 +57,7 @@ async function openChat({ openApp, t }, member, partner) {
   const app = await openApp({ member });
   await app.pressControl(t('common.tabs.Chats'));
   await app.pressControl(new RegExp(`^${partner.nickname}`));
+  await app.page.getByLabel(t('chat.viewProfileOf', { nickname: partner.nickname })).waitFor();
   return app;
 }
 
