@@ -109,6 +109,20 @@ describe('ID checks', () => {
     });
   });
 
+  test('does not name another moderator on a retry after a lost response', async () => {
+    const applicant = await createApplicant();
+    const app = await openConsoleAt('idSubmissions', applicant.nickname);
+    const endFault = app.dropOperationResponse('decideIdSubmission');
+    await app.pressControl('Reject…');
+    await app.pressControl('The ID is blurred or cut off');
+    await app.waitForText(app.t('errors.unknown'));
+    endFault();
+
+    await app.pressControl('The ID is blurred or cut off');
+
+    expect(await screen.findByText(app.t('moderation.alreadyRecorded'))).toBeOnTheScreen();
+  });
+
   test('says that another moderator decided the item, and drops it', async () => {
     const applicant = await createApplicant();
     const app = await openConsoleAt('idSubmissions', applicant.nickname);

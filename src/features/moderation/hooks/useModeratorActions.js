@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getErrorCode } from '../../../api/errorCodes.js';
+import { getErrorCode, isTransientError } from '../../../api/errorCodes.js';
 import { callOperation } from '../../../api/operations.js';
 import { useConfirmation } from '../../../context/ConfirmationContext.js';
 import { useApiClient } from '../../../context/ServicesContext.js';
@@ -26,11 +26,20 @@ export function useModeratorActions({ staleQueryKey = queryKeys.moderation, onRe
   const getErrorMessage = useErrorMessage();
   const [reasonPrompt, setReasonPrompt] = useState({ action: null, isOpen: false });
   const [resolvedCount, setResolvedCount] = useState(0);
+  // A request whose response was lost can be what decided the item.
+  const hasUnconfirmedRequestRef = useRef(false);
   const closeReasonSheet = () => setReasonPrompt((prompt) => ({ ...prompt, isOpen: false }));
   const getText = ({ name, subjectName }, textName) =>
     t(`moderation.actions.${name}.${textName}`, { name: subjectName });
 
+  function describeObsoleteItem(error) {
+    return hasUnconfirmedRequestRef.current && getErrorCode(error) === 'alreadyDecided'
+      ? t('moderation.alreadyRecorded')
+      : getErrorMessage(error);
+  }
+
   async function resolveAction(action, message, tone) {
+    hasUnconfirmedRequestRef.current = false;
     await queryClient.invalidateQueries({ queryKey: staleQueryKey });
     closeReasonSheet();
     setResolvedCount((count) => count + 1);
@@ -44,8 +53,9 @@ export function useModeratorActions({ staleQueryKey = queryKeys.moderation, onRe
     onSuccess: (_, { action }) => resolveAction(action, getText(action, 'done'), 'success'),
     onError: async (error, { action }) => {
       if (OBSOLETE_ITEM_ERROR_CODES.includes(getErrorCode(error))) {
-        await resolveAction(action, getErrorMessage(error), 'info');
+        await resolveAction(action, describeObsoleteItem(error), 'info');
       } else {
+        if (isTransientError(error)) hasUnconfirmedRequestRef.current = true;
         showToast(getErrorMessage(error), 'error');
       }
     },
