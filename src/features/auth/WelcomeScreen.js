@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Button, Logo, Screen, Tag } from '../../components/index.js';
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth.js';
 import { sizes, spacing, useTheme } from '../../theme/index.js';
 import { HelpButton } from '../settings/components/HelpButton.js';
 import { WelcomeArt } from './components/WelcomeArt.js';
@@ -11,6 +12,8 @@ export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // A smaller title and tags without icons fit above the buttons without scrolling.
+  const isCompact = useIsCompactWidth();
   return (
     <Screen
       isFullBleed
@@ -39,15 +42,15 @@ export function WelcomeScreen({ navigation }) {
       </View>
       <WelcomeArt />
       <View style={styles.pitch}>
-        <AppText variant="title" role="heading" isCentered>
+        <AppText variant="title" role="heading" isCentered style={isCompact && styles.compactTitle}>
           {t('auth.welcome.title')}
         </AppText>
         <AppText color="textMuted" isCentered style={styles.eligibility}>
           {t('auth.welcome.eligibility')}
         </AppText>
         <View style={styles.tags}>
-          <Tag icon="shield-checkmark" label={t('auth.welcome.idChecked')} />
-          <Tag icon="heart" label={t('auth.welcome.freeForWomen')} />
+          <Tag icon={!isCompact && 'shield-checkmark'} label={t('auth.welcome.idChecked')} />
+          <Tag icon={!isCompact && 'heart'} label={t('auth.welcome.freeForWomen')} />
           <Tag label={t('auth.welcome.adultsOnly')} />
         </View>
       </View>
@@ -68,6 +71,7 @@ const styles = StyleSheet.create({
   },
   appName: { fontSize: 24, lineHeight: 32 },
   pitch: { gap: spacing.md },
+  compactTitle: { fontSize: 24, lineHeight: 31 },
   eligibility: { alignSelf: 'center', maxWidth: 320 },
   tags: {
     flexDirection: 'row',

@@ -1,8 +1,9 @@
 import { ELIGIBILITIES } from '@hidamari/functions/domain/enums.js';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ArtTile, Field, OptionCard } from '../../../components/index.js';
+import { useIsCompactWidth } from '../../../hooks/useIsCompactWidth.js';
 import { radii, spacing } from '../../../theme/index.js';
 
 const ART_BY_ELIGIBILITY = {
@@ -10,11 +11,9 @@ const ART_BY_ELIGIBILITY = {
   open: { name: 'seedling', gradientIndex: 2 },
 };
 
-const COMPACT_WIDTH = 360;
-
 export function EligibilityField({ control, label }) {
   const { t } = useTranslation();
-  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
+  const isCompact = useIsCompactWidth();
   const artSize = isCompact ? 40 : 60;
   const artStyle = { width: artSize, height: artSize, borderRadius: artSize / 4 };
   const {
