@@ -55,6 +55,8 @@ export default {
   testTimeout: TEST_TIMEOUT_MS,
   // The emulators need cores too, and tests spend much of their time waiting for them.
   maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
+  // A worker keeps some memory from each native test file, and would reach Node's heap limit.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...nodeOptions,
