@@ -1,14 +1,25 @@
 import { queryKeys } from './queryKeys.js';
 
-/** Applies `mapItems` to each page of every cached list under `queryKey`. */
-export function mapCachedItems(queryClient, queryKey, mapItems) {
+/**
+ * Applies `mapData` to every query under `queryKey`. A fetch in flight would overwrite the result
+ * with older data, so `mapData` runs again when that fetch resolves, and must be idempotent.
+ */
+function patchQueries(queryClient, queryKey, mapData) {
   for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
-    const { data } = query.state;
-    if (!data) continue;
-    const pages = data.pages.map((page) => ({ ...page, items: mapItems(page.items) }));
-    // Unlike setQueryData, setState keeps dataUpdatedAt, so a stale list is still refetched.
-    query.setState({ data: { ...data, pages } });
+    const patchData = () => {
+      // Unlike setQueryData, setState keeps dataUpdatedAt, so stale data is still refetched.
+      if (query.state.data) query.setState({ data: mapData(query.state.data) });
+    };
+    patchData();
+    if (query.state.fetchStatus !== 'idle') query.promise.then(patchData, patchData);
   }
+}
+
+function mapCachedItems(queryClient, queryKey, mapItems) {
+  patchQueries(queryClient, queryKey, (data) => ({
+    ...data,
+    pages: data.pages.map((page) => ({ ...page, items: mapItems(page.items) })),
+  }));
 }
 
 /** Returns the member's card from any cached list, or undefined. */
@@ -23,17 +34,19 @@ export function findCachedMember(queryClient, memberId) {
 }
 
 export function updateCachedMember(queryClient, memberId, changes) {
-  const applyChanges = (member) => (member?.id === memberId ? { ...member, ...changes } : member);
+  const applyChanges = (member) => (member.id === memberId ? { ...member, ...changes } : member);
   mapCachedItems(queryClient, queryKeys.memberLists, (members) => members.map(applyChanges));
-  queryClient.setQueryData(queryKeys.memberProfile(memberId), applyChanges);
+  patchQueries(queryClient, queryKeys.memberProfile(memberId), applyChanges);
+}
+
+/** Drops the member's card from the lists under `queryKey`, and recounts the received likes. */
+export function removeCachedCard(queryClient, memberId, queryKey = queryKeys.memberLists) {
+  mapCachedItems(queryClient, queryKey, (members) => members.filter(({ id }) => id !== memberId));
+  queryClient.invalidateQueries({ queryKey: queryKeys.likeSummary });
 }
 
 /** Drops a member who is no longer visible from every cached list and profile. */
 export function removeCachedMember(queryClient, memberId) {
-  // A response that is already in flight could still contain the member.
-  queryClient.cancelQueries({ queryKey: queryKeys.memberLists });
-  mapCachedItems(queryClient, queryKeys.memberLists, (members) =>
-    members.filter((member) => member.id !== memberId),
-  );
+  removeCachedCard(queryClient, memberId);
   queryClient.removeQueries({ queryKey: queryKeys.memberProfile(memberId) });
 }

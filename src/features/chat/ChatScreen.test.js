@@ -241,6 +241,18 @@ test('a keystroke renders no row; an incoming message renders at most 3 and is m
 });
 
 describe('menu', () => {
+  test('Open chat on the profile returns to the chat instead of stacking a second one', async () => {
+    const { woman, man } = await createMatchedMembers();
+    const app = await renderChat(woman, man);
+    await app.pressControl('More options');
+    await app.pressControl('View profile');
+    await app.pressControl('Open chat');
+    await screen.findByLabelText('Message');
+    await app.pressControl('Back');
+
+    expect(await screen.findByText('New matches')).toBeOnTheScreen();
+  });
+
   test('Mute is stored, and the menu then offers Unmute', async () => {
     const { woman, man } = await createMatchedMembers();
     const app = await renderChat(woman, man);

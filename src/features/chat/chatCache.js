@@ -1,3 +1,4 @@
+import { removeCachedMember, updateCachedMember } from '../../storage/memberCache.js';
 import { queryKeys } from '../../storage/queryKeys.js';
 
 const OPEN_LIST_NAMES = ['newMatches', 'conversations', 'unread'];
@@ -22,6 +23,9 @@ function removeOpenChat(queryClient, partnerId) {
   // A response that is already in flight could still contain the photo.
   queryClient.cancelQueries({ queryKey: queryKeys.chatPartner(partnerId) });
   queryClient.setQueryData(queryKeys.chatPartner(partnerId), null);
+  updateCachedMember(queryClient, partnerId, { likeState: 'closed' });
+  // The profile can hold child details and shared free time that only a match may see.
+  queryClient.resetQueries({ queryKey: queryKeys.memberProfile(partnerId) });
 }
 
 /** Moves the chat with `memberId` to Closed chats in the cache, ahead of the listeners. */
@@ -45,6 +49,7 @@ export function syncCachedChat(queryClient, partnerId, summary) {
   if (summary?.state !== 'active') removeOpenChat(queryClient, partnerId);
   if (!summary) {
     removeFromLists(queryClient, ['closed'], partnerId);
+    removeCachedMember(queryClient, partnerId);
     return;
   }
   if (summary.hasMessages) removeFromLists(queryClient, ['newMatches'], partnerId);

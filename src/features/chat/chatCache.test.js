@@ -1,4 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
+import { findCachedMember } from '../../storage/memberCache.js';
 import { queryKeys } from '../../storage/queryKeys.js';
 import { closeCachedChat, syncCachedChat } from './chatCache.js';
 
@@ -9,6 +10,11 @@ function createCache() {
   queryClient.setQueryData(queryKeys.chatList('conversations'), [SUMMARY]);
   queryClient.setQueryData(queryKeys.chatList('unread'), [SUMMARY]);
   queryClient.setQueryData(queryKeys.chatPartner('b'), { id: 'b', photo: { key: 'photo' } });
+  queryClient.setQueryData(queryKeys.memberProfile('b'), { id: 'b', childrenAges: [4] });
+  queryClient.setQueryData(queryKeys.search({}), {
+    pages: [{ items: [{ id: 'b', likeState: 'matched' }] }],
+    pageParams: [null],
+  });
   const readList = (listName) => queryClient.getQueryData(queryKeys.chatList(listName));
   return { queryClient, readList };
 }
@@ -47,4 +53,17 @@ test('syncCachedChat removes a deleted chat', () => {
   const { queryClient, readList } = createCache();
   syncCachedChat(queryClient, 'b', null);
   expect(readList('conversations')).toEqual([]);
+});
+
+test('syncCachedChat drops the profile and closes the card once the partner ends the match', () => {
+  const { queryClient } = createCache();
+  syncCachedChat(queryClient, 'b', { ...SUMMARY, state: 'closed' });
+  expect(queryClient.getQueryData(queryKeys.memberProfile('b'))).toBeUndefined();
+  expect(findCachedMember(queryClient, 'b').likeState).toBe('closed');
+});
+
+test('syncCachedChat drops the card of a partner who deleted their account', () => {
+  const { queryClient } = createCache();
+  syncCachedChat(queryClient, 'b', null);
+  expect(findCachedMember(queryClient, 'b')).toBeUndefined();
 });

@@ -29,6 +29,11 @@ export function LikesScreen() {
   useRefetchOnFocus(QUERY_BY_DIRECTION[direction].queryKey);
   useRefetchOnFocus(queryKeys.likeSummary);
 
+  function refreshLikes() {
+    queryClient.invalidateQueries({ queryKey: queryKeys.likeSummary });
+    return list.refresh();
+  }
+
   const receivedLabel = summary?.receivedCount
     ? t('likes.receivedWithCount', { receivedCount: summary.receivedCount })
     : t('likes.received');
@@ -59,7 +64,7 @@ export function LikesScreen() {
       <LikeList
         key={direction}
         direction={direction}
-        list={list}
+        list={{ ...list, refresh: refreshLikes }}
         onSkip={direction === 'received' ? skipLike : undefined}
       />
     </Screen>

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { fixtures, renderApp } from '../../../test/support/app/index.js';
 
 const SHIMANE_FILTER = { searchFilters: { prefectures: ['shimane'] } };
@@ -10,7 +11,7 @@ function createPair(options) {
   ]);
 }
 
-test('shows a like before the server has answered', async () => {
+test('shows a like before the server has responded', async () => {
   const [viewer, candidate] = await createPair();
   const app = await renderApp({ member: viewer, stored: SHIMANE_FILTER });
   app.holdOperation('createLike');
@@ -62,6 +63,20 @@ test('counts received likes on the tab', async () => {
   expect(
     await screen.findByRole('tab', { name: 'Likes', value: { text: '1 new' } }),
   ).toBeOnTheScreen();
+});
+
+test('recounts the received likes on pull-to-refresh', async () => {
+  const [viewer, sender] = await createPair();
+  await fixtures.sendLike(sender, viewer);
+  const app = await renderApp({ member: viewer });
+  await app.pressControl('Likes');
+  await app.waitForText('Received · 1');
+  await app.waitForText(new RegExp(`^${sender.nickname}, `));
+  await fixtures.callOperation(sender, 'blockMember', { memberId: viewer.uid });
+
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+
+  expect(await screen.findByText('Received')).toBeOnTheScreen();
 });
 
 test('names the shared community and free time in the match dialog', async () => {

@@ -1,15 +1,12 @@
 import {
-  mapCachedItems,
+  removeCachedCard,
   removeCachedMember,
   updateCachedMember,
 } from '../../storage/memberCache.js';
 import { queryKeys } from '../../storage/queryKeys.js';
 
 export function removeReceivedLike(queryClient, memberId) {
-  mapCachedItems(queryClient, queryKeys.receivedLikes, (members) =>
-    members.filter(({ id }) => id !== memberId),
-  );
-  queryClient.invalidateQueries({ queryKey: queryKeys.likeSummary });
+  removeCachedCard(queryClient, memberId, queryKeys.receivedLikes);
 }
 
 /** Applies the response of `createLike` to the cache. */
@@ -19,8 +16,9 @@ export function recordLike(queryClient, memberId, { remainingLikeCount, match })
     (summary) => summary && { ...summary, remainingLikeCount },
   );
   queryClient.invalidateQueries({ queryKey: queryKeys.sentLikes });
+  // A fetch that began after the optimistic update can have replaced it.
+  updateCachedMember(queryClient, memberId, { likeState: match ? 'matched' : 'sent' });
   if (!match) return;
-  updateCachedMember(queryClient, memberId, { likeState: 'matched' });
   removeReceivedLike(queryClient, memberId);
   // A match can reveal child details and shared free time.
   queryClient.invalidateQueries({ queryKey: queryKeys.memberProfile(memberId) });
@@ -30,5 +28,8 @@ export function recordLike(queryClient, memberId, { remainingLikeCount, match })
 export function revertLike(queryClient, member, errorCode) {
   updateCachedMember(queryClient, member.id, { likeState: member.likeState });
   if (errorCode === 'memberUnavailable') removeCachedMember(queryClient, member.id);
-  queryClient.invalidateQueries({ queryKey: queryKeys.likeSummary });
+  // A request whose response was lost may still have stored the like.
+  for (const queryKey of [queryKeys.likeSummary, queryKeys.receivedLikes, queryKeys.sentLikes]) {
+    queryClient.invalidateQueries({ queryKey });
+  }
 }

@@ -2,13 +2,14 @@ import { StackActions } from '@react-navigation/native';
 import { updateCachedMember } from '../../storage/memberCache.js';
 import { queryKeys } from '../../storage/queryKeys.js';
 import { getPartnerId } from '../chat/getPartnerId.js';
+import { navigateToChat } from '../chat/navigateToChat.js';
 
 const LIKE_KEYS = [queryKeys.likeSummary, queryKeys.receivedLikes, queryKeys.memberProfiles];
 
 const openTab = (screen) => (navigation) =>
   navigation.dispatch(StackActions.popTo('Tabs', { screen }));
 const openScreen = (routeName) => (navigation) => navigation.navigate(routeName);
-const openChat = (navigation, { matchId }) => navigation.navigate('Chat', { matchId });
+const openChat = (navigation, { matchId }) => navigateToChat(navigation, matchId);
 
 /** Per push type: the banner's icon, the screen it opens, and the queries that it makes stale. */
 export const EFFECTS_BY_PUSH_TYPE = {

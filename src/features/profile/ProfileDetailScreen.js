@@ -21,6 +21,11 @@ export function ProfileDetailScreen({ navigation, route }) {
     setIsMenuOpen(true);
   }
 
+  // The member can have left before the block's response, and goBack would close another screen.
+  function leaveProfile() {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   function renderPage() {
     if (isUnavailable) {
       return (
@@ -52,7 +57,7 @@ export function ProfileDetailScreen({ navigation, route }) {
           member={menuMember}
           isOpen={isMenuOpen}
           onClose={() => setIsMenuOpen(false)}
-          onBlocked={() => navigation.goBack()}
+          onBlocked={leaveProfile}
         />
       )}
     </>

@@ -11,7 +11,6 @@ export function recordBlock(queryClient, { id: memberId, nickname }) {
       ? members
       : [{ id: memberId, nickname, blockedAt: Date.now() }, ...members],
   );
-  queryClient.invalidateQueries({ queryKey: queryKeys.likeSummary });
 }
 
 export function recordUnblock(queryClient, memberId) {

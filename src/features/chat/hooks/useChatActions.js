@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../../context/ConfirmationContext.js';
 import { useToast } from '../../../context/ToastContext.js';
 import { useOperationMutation } from '../../../hooks/useOperation.js';
-import { updateCachedMember } from '../../../storage/memberCache.js';
 import { useBlockMember } from '../../safety/hooks/useBlockMember.js';
 import { closeCachedChat } from '../chatCache.js';
 
@@ -27,7 +26,6 @@ export function useChatActions({ matchId, isMuted }, partner) {
   const unmatchMutation = useOperationMutation('closeMatch', {
     onSuccess: () => {
       closeCachedChat(queryClient, partner.id);
-      updateCachedMember(queryClient, partner.id, { likeState: 'closed', matchId: null });
       showToast(t('chat.unmatchedToast'));
       leaveChat();
     },

@@ -5,6 +5,7 @@ import { Button, Icon, Touchable } from '../../../components/index.js';
 import { useMember } from '../../../context/SessionContext.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { createThemedStyles, radii, shadows } from '../../../theme/index.js';
+import { navigateToChat } from '../../chat/navigateToChat.js';
 import { useSendLike } from '../LikeContext.js';
 
 const ICON_BY_LIKE_STATE = {
@@ -13,6 +14,10 @@ const ICON_BY_LIKE_STATE = {
   sent: 'checkmark',
   matched: 'chatbubble-ellipses',
 };
+
+export function hasLikeButton(member, viewer) {
+  return member.gender !== viewer.gender && member.likeState !== 'closed';
+}
 
 /** Likes `member`, or opens the chat once matched. `variant` is footer, compact or round. */
 export function LikeButton({ member, variant, style }) {
@@ -23,17 +28,14 @@ export function LikeButton({ member, variant, style }) {
   const isOnline = useIsOnline();
   const sendLike = useSendLike();
   const { likeState = 'none', nickname } = member;
-  if (member.gender === viewer.gender || likeState === 'closed') return null;
+  if (!hasLikeButton(member, viewer)) return null;
 
   const isSent = likeState === 'sent';
   const icon = ICON_BY_LIKE_STATE[likeState];
   const namedLabel = t(`likes.namedActions.${likeState}`, { nickname });
   const controlProps =
     likeState === 'matched'
-      ? {
-          onPress: () =>
-            navigation.navigate('Chat', { matchId: createPairId(viewer.id, member.id) }),
-        }
+      ? { onPress: () => navigateToChat(navigation, createPairId(viewer.id, member.id)) }
       : {
           onPress: () => sendLike(member),
           isDisabled: !isOnline && !isSent,

@@ -14,6 +14,7 @@ import {
   spacing,
   useTheme,
 } from '../../../theme/index.js';
+import { navigateToChat } from '../../chat/navigateToChat.js';
 import { useCommunityCatalog } from '../../communities/hooks/useCommunityCatalog.js';
 import { useOwnPhotos } from '../../photos/hooks/useOwnPhotos.js';
 import { useFreeTimeLabel } from '../../profile/hooks/useFreeTimeLabel.js';
@@ -21,7 +22,7 @@ import { useFreeTimeLabel } from '../../profile/hooks/useFreeTimeLabel.js';
 const AVATAR_SIZE = 112;
 const HEART_ANIMATION = ZoomIn.duration(durationsMs.normal).delay(durationsMs.fast);
 
-function CommonGround({ sharedCommunityIds, sharedFreeTimeSlots }) {
+function SharedDetails({ sharedCommunityIds, sharedFreeTimeSlots }) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const { communitiesById } = useCommunityCatalog();
@@ -29,7 +30,7 @@ function CommonGround({ sharedCommunityIds, sharedFreeTimeSlots }) {
   const communityName = communitiesById[sharedCommunityIds[0]]?.name[i18n.language];
   if (!communityName && sharedFreeTimeSlots.length === 0) return null;
   return (
-    <View style={styles.commonGround}>
+    <View style={styles.sharedDetails}>
       {communityName && (
         <Tag icon="sparkles" label={t('likes.match.sharedCommunity', { communityName })} />
       )}
@@ -53,7 +54,7 @@ export function MatchDialog({ match, onClose }) {
 
   function openChat() {
     onClose();
-    navigation.navigate('Chat', { matchId: match.matchId });
+    navigateToChat(navigation, match.matchId);
   }
 
   return (
@@ -72,7 +73,7 @@ export function MatchDialog({ match, onClose }) {
       <AppText color="textMuted" isCentered>
         {t('likes.match.message', { nickname: match.partner.nickname })}
       </AppText>
-      <CommonGround {...match} />
+      <SharedDetails {...match} />
       <View style={styles.buttons}>
         <Button label={t('likes.match.sayHello')} onPress={openChat} />
         <Button variant="text" label={t('common.later')} onPress={onClose} />
@@ -99,6 +100,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.accent,
     ...shadows.floating,
   },
-  commonGround: { alignItems: 'center', gap: spacing.sm },
+  sharedDetails: { alignItems: 'center', gap: spacing.sm },
   buttons: { gap: spacing.sm, marginTop: spacing.sm },
 }));

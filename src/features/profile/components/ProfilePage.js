@@ -15,7 +15,7 @@ import {
 import { useMember } from '../../../context/SessionContext.js';
 import { useFormatters } from '../../../hooks/useFormatters.js';
 import { sizes, spacing } from '../../../theme/index.js';
-import { LikeButton } from '../../likes/components/LikeButton.js';
+import { hasLikeButton, LikeButton } from '../../likes/components/LikeButton.js';
 import { FloatingHeader } from './FloatingHeader.js';
 import { PhotoCarousel } from './PhotoCarousel.js';
 import { ProfileSections } from './ProfileSections.js';
@@ -35,11 +35,6 @@ function ProfileAction({ member }) {
       onPress={() => navigation.navigate('ProfileEdit', undefined, { pop: true })}
     />
   );
-}
-
-function hasProfileAction(member, viewer) {
-  const canLike = member.gender !== viewer.gender && member.likeState !== 'closed';
-  return member.isSelf || canLike;
 }
 
 /** `card` is null until either a cached card or the profile is available. */
@@ -68,7 +63,9 @@ export function ProfilePage({ card, profile, query, onOpenMenu }) {
           trailing={menuButton}
         />
       }
-      footer={card && hasProfileAction(card, viewer) && <ProfileAction member={card} />}
+      footer={
+        card && (card.isSelf || hasLikeButton(card, viewer)) && <ProfileAction member={card} />
+      }
     >
       <ScrollView
         scrollEventThrottle={32}

@@ -2,14 +2,14 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { getErrorCode } from '../../../api/errorCodes.js';
 import { callOperation } from '../../../api/operations.js';
 import { useApiClient } from '../../../context/ServicesContext.js';
-import { findCachedMember, mapCachedItems } from '../../../storage/memberCache.js';
+import { findCachedMember, removeCachedCard } from '../../../storage/memberCache.js';
 import { queryKeys } from '../../../storage/queryKeys.js';
 
 /**
  * Returns `{ card, profile, isUnavailable, query }`. `card` comes from a cached list until
  * `profile` has loaded. Both are null for a member who is blocked, hidden, suspended or deleted.
  */
-export function useMemberProfile(memberId, { isEnabled = true } = {}) {
+export function useMemberProfile(memberId) {
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
 
@@ -18,9 +18,7 @@ export function useMemberProfile(memberId, { isEnabled = true } = {}) {
       return await callOperation(apiClient, 'getMemberProfile', { memberId });
     } catch (error) {
       if (getErrorCode(error) !== 'memberUnavailable') throw error;
-      mapCachedItems(queryClient, queryKeys.memberLists, (members) =>
-        members.filter(({ id }) => id !== memberId),
-      );
+      removeCachedCard(queryClient, memberId);
       // Null replaces the cached profile; a query that fails would keep it, also on disk.
       return null;
     }
@@ -30,7 +28,6 @@ export function useMemberProfile(memberId, { isEnabled = true } = {}) {
     queryKey: queryKeys.memberProfile(memberId),
     queryFn: fetchProfile,
     staleTime: 0,
-    enabled: isEnabled,
   });
   const profile = query.data;
   const cachedCard = findCachedMember(queryClient, memberId);

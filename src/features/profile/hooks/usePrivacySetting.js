@@ -1,10 +1,12 @@
 import { CHILD_DETAILS_AUDIENCES, VISIBILITIES } from '@hidamari/functions/domain/enums.js';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../../context/SessionContext.js';
 import { useToast } from '../../../context/ToastContext.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { useOperationMutation } from '../../../hooks/useOperation.js';
+import { queryKeys } from '../../../storage/queryKeys.js';
 
 const VALUES_BY_SETTING = {
   visibility: VISIBILITIES,
@@ -33,11 +35,15 @@ export function usePrivacySetting(settingName) {
   const { t } = useTranslation();
   const showToast = useToast();
   const isOnline = useIsOnline();
-  const value = useMember()[settingName];
+  const queryClient = useQueryClient();
+  const { id: memberId, [settingName]: value } = useMember();
   const options = usePrivacyOptions(settingName);
   const [isOpen, setIsOpen] = useState(false);
   const update = useOperationMutation('updatePrivacySettings', {
-    onSuccess: () => showToast(t('profile.privacy.saved')),
+    onSuccess: () => {
+      queryClient.resetQueries({ queryKey: queryKeys.memberProfile(memberId) });
+      showToast(t('profile.privacy.saved'));
+    },
   });
 
   return {
