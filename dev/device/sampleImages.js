@@ -1,4 +1,4 @@
-export const SAMPLE_IMAGE_SIZES = {
+const SAMPLE_IMAGE_SIZES = {
   'id-card': { width: 1080, height: 1080 },
   portrait: { width: 960, height: 1080 },
 };

@@ -6,7 +6,7 @@ import { Art } from './Art.js';
 import { Button } from './Button.js';
 import { Dialog } from './Dialog.js';
 
-/** Shown through `useConfirmation`. A `cancelLabel` of null leaves only the confirming button. */
+/** Shown through `useConfirmation`. Without `confirmLabel` it is an alert with only OK. */
 export function ConfirmationDialog({
   art,
   title,
@@ -34,10 +34,10 @@ export function ConfirmationDialog({
       <View style={styles.buttons}>
         <Button
           variant={isDestructive ? 'danger' : 'primary'}
-          label={confirmLabel}
+          label={confirmLabel ?? t('common.ok')}
           onPress={() => onAnswer(true)}
         />
-        {cancelLabel !== null && (
+        {confirmLabel && (
           <Button
             variant="text"
             label={cancelLabel ?? t('common.cancel')}

@@ -6,7 +6,7 @@ import { createThemedStyles, durationsMs, radii, spacing } from '../theme/index.
 const ENTERING_ANIMATION = FadeInDown.duration(durationsMs.normal);
 
 /** A centred modal card, shown while it is mounted. Android's back button calls `onClose`. */
-export function Dialog({ onClose, children, style }) {
+export function Dialog({ onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -18,7 +18,7 @@ export function Dialog({ onClose, children, style }) {
             role="alertdialog"
             aria-modal
             onAccessibilityEscape={onClose}
-            style={[styles.card, style]}
+            style={styles.card}
           >
             {children}
           </Animated.View>

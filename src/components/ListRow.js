@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { createThemedStyles, radii, shadows, spacing } from '../theme/index.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
+import { useRowStyles } from './rowStyles.js';
 import { Touchable } from './Touchable.js';
 
 /** A row card. A pressable row shows a chevron unless `trailing` is given (null shows nothing). */
@@ -16,12 +16,12 @@ export function ListRow({
   style,
   ...touchableProps
 }) {
-  const styles = useStyles();
+  const styles = useRowStyles();
   const Container = onPress ? Touchable : View;
   const containerProps = onPress && { label: title, accessibilityHint: subtitle, onPress };
   const chevron = onPress && <Icon name="chevron-forward" size={18} color="textMuted" />;
   return (
-    <Container style={[styles.row, style]} {...containerProps} {...touchableProps}>
+    <Container style={[styles.frame, style]} {...containerProps} {...touchableProps}>
       {icon ? <Icon name={icon} size={24} color={isDestructive ? 'danger' : 'accent'} /> : leading}
       <View style={styles.texts}>
         <AppText variant="rowTitle" color={isDestructive ? 'danger' : 'text'}>
@@ -37,17 +37,3 @@ export function ListRow({
     </Container>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  row: {
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: 14,
-    borderRadius: radii.row,
-    backgroundColor: colors.surface,
-    ...shadows.row,
-  },
-  texts: { flex: 1, gap: 2 },
-}));

@@ -6,9 +6,9 @@ import { ArtTile } from './Art.js';
 import { RemoteImage } from './RemoteImage.js';
 
 /** A large photo, or the placeholder of a member who has no approved photo. */
-export function MemberPhoto({ photo, label, style }) {
+export function MemberPhoto({ photo, style }) {
   const { t } = useTranslation();
-  if (photo) return <RemoteImage image={photo} label={label} style={style} />;
+  if (photo) return <RemoteImage image={photo} style={style} />;
   return (
     <ArtTile name="bust-in-silhouette" size={88} gradientIndex={3} style={[styles.tile, style]}>
       <AppText variant="captionStrong" color="onGradient" isCentered>

@@ -3,9 +3,9 @@ import { spacing } from '../theme/index.js';
 import { AppText } from './AppText.js';
 
 /** The large title that opens a screen's content, with an optional sentence below it. */
-export function PageTitle({ title, subtitle, style }) {
+export function PageTitle({ title, subtitle }) {
   return (
-    <View style={[styles.texts, style]}>
+    <View style={styles.texts}>
       <AppText variant="title" role="heading">
         {title}
       </AppText>

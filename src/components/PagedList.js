@@ -1,14 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
-import { useErrorMessage } from '../hooks/useErrorMessage.js';
+import { StyleSheet, View } from 'react-native';
 import { useErrorToast } from '../hooks/useErrorToast.js';
 import { useIsOnline } from '../hooks/useIsOnline.js';
-import { spacing, useTheme } from '../theme/index.js';
+import { spacing } from '../theme/index.js';
+import { AppRefreshControl } from './AppRefreshControl.js';
 import { ListCell } from './ListCell.js';
-import { Notice } from './Notice.js';
 import { QueryFallback } from './QueryFallback.js';
+import { RetryNotice } from './RetryNotice.js';
+import { Spinner } from './Spinner.js';
 
 // FlashList anchors the first visible row by default, which would hide rows added at the top.
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -20,30 +20,11 @@ function RowSeparator() {
 }
 
 function PagingFooter({ query }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const getErrorMessage = useErrorMessage();
   if (query.isFetchingNextPage && !query.isPaused) {
-    return (
-      <ActivityIndicator
-        color={colors.accent}
-        accessible
-        accessibilityLabel={t('common.loading')}
-        style={styles.footer}
-      />
-    );
+    return <Spinner style={styles.footer} />;
   }
   if (!query.isFetchNextPageError) return null;
-  return (
-    <Notice
-      tone="danger"
-      icon="alert-circle"
-      message={getErrorMessage(query.error)}
-      actionLabel={t('common.retry')}
-      onPress={() => query.fetchNextPage()}
-      style={styles.footer}
-    />
-  );
+  return <RetryNotice error={query.error} onRetry={query.fetchNextPage} style={styles.footer} />;
 }
 
 /**
@@ -52,7 +33,6 @@ function PagingFooter({ query }) {
  */
 export function PagedList({ list, skeleton, emptyState, contentContainerStyle, ...listProps }) {
   const { query, items, refresh } = list;
-  const { colors } = useTheme();
   const isOnline = useIsOnline();
   const showErrorToast = useErrorToast();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -84,13 +64,7 @@ export function PagedList({ list, skeleton, emptyState, contentContainerStyle, .
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing && isOnline}
-          onRefresh={handleRefresh}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.surface}
-        />
+        <AppRefreshControl refreshing={isRefreshing && isOnline} onRefresh={handleRefresh} />
       }
       contentContainerStyle={[styles.content, contentContainerStyle]}
       {...listProps}

@@ -12,7 +12,6 @@ export function SelectField({
   placeholder,
   icon = 'chevron-down',
   accessibilityLabel,
-  isDisabled,
   onPress,
   ...fieldProps
 }) {
@@ -22,7 +21,7 @@ export function SelectField({
       <Touchable
         label={accessibilityLabel ?? fieldProps.label}
         aria-valuetext={valueText || placeholder}
-        isDisabled={isDisabled}
+
         onPress={onPress}
         style={[inputStyles.frame, styles.select, fieldProps.errorCode && inputStyles.invalid]}
       >

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { createThemedStyles, radii, spacing } from '../theme/index.js';
+import { useRowStyles } from './rowStyles.js';
 
+const SKELETON_ROW_COUNT = 5;
 const PULSE_ANIMATION = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.55 } },
   animationDuration: '800ms',
@@ -33,12 +35,13 @@ export function SkeletonBlock({ width, height = 14, radius = radii.round, style 
 }
 
 /** The loading state of a list of ListRows. */
-export function RowsSkeleton({ rowCount = 5 }) {
+export function RowsSkeleton() {
   const styles = useStyles();
+  const rowStyles = useRowStyles();
   return (
     <Skeleton>
-      {Array.from({ length: rowCount }, (_, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
+        <View key={rowIndex} style={rowStyles.frame}>
           <SkeletonBlock width={52} height={52} />
           <View style={styles.lines}>
             <SkeletonBlock width="45%" />
@@ -53,13 +56,5 @@ export function RowsSkeleton({ rowCount = 5 }) {
 const useStyles = createThemedStyles((colors) => ({
   skeleton: { gap: spacing.md },
   block: { backgroundColor: colors.skeleton },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: 14,
-    borderRadius: radii.row,
-    backgroundColor: colors.surface,
-  },
   lines: { flex: 1, gap: 10 },
 }));

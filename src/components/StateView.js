@@ -5,10 +5,10 @@ import { Art } from './Art.js';
 import { Button } from './Button.js';
 
 /** The layout of empty, locked, denied, gone and success states. `action` holds Button props. */
-export function StateView({ art, title, message, action, children, style }) {
+export function StateView({ art, title, message, action, children }) {
   const styles = useStyles();
   return (
-    <View style={[styles.state, style]}>
+    <View style={styles.state}>
       <View style={styles.circle}>
         <Art name={art} size={80} />
       </View>

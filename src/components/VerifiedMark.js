@@ -13,9 +13,7 @@ export function VerifiedMark({ size = 18 }) {
   );
 }
 
-export function VerifiedTag({ style }) {
+export function VerifiedTag() {
   const { t } = useTranslation();
-  return (
-    <Tag icon="shield-checkmark" tone="success" label={t('common.idVerified')} style={style} />
-  );
+  return <Tag icon="shield-checkmark" tone="success" label={t('common.idVerified')} />;
 }

@@ -23,6 +23,7 @@ function createFormatters(t, language) {
     formatDate,
     formatTime,
     formatDay,
+    formatDayAndTime: (instant) => `${formatDay(instant)} ${formatTime(instant)}`,
     formatTimeOrDay: (instant) => (isToday(instant) ? formatTime(instant) : formatDay(instant)),
     formatJstDate: (instant) => formatDate(new TZDateMini(instant, '+09:00')),
     // Without a zone suffix the string is parsed as local time, so the calendar date is preserved.

@@ -9,7 +9,6 @@ export const queryKeys = {
   ownPhotoDocuments: ['ownPhotoDocuments'],
 
   memberLists: ['memberLists'],
-  searches: ['memberLists', 'search'],
   search: (filters) => ['memberLists', 'search', filters],
   receivedLikes: ['memberLists', 'receivedLikes'],
   sentLikes: ['memberLists', 'sentLikes'],

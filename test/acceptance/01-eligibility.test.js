@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { readStoredText, renderApp } from '../support/app/index.js';
 
-test('blocks sign-up with an explanation when partners with children are not accepted', async () => {
+test('acceptance 1: blocks sign-up with an explanation when partners with children are not accepted', async () => {
   const app = await renderApp();
   await app.pressControl('Sign up');
   await app.pressControl('I have children');

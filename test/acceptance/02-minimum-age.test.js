@@ -13,7 +13,7 @@ async function submitBasicInfo(birthDate) {
   return app;
 }
 
-test('refuses a 17-year-old and stores nothing about them', async () => {
+test('acceptance 2: refuses a 17-year-old and stores nothing about them', async () => {
   const birthYear = computeLatestBirthDate(17, new Date()).slice(0, 4);
 
   const app = await submitBasicInfo(`${birthYear}-01-01`);

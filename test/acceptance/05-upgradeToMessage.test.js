@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createMatchedMembers, renderChat } from '../support/app/chatSteps.js';
 import { fixtures } from '../support/app/index.js';
 
-test('a man without a subscription reads incoming messages, with Upgrade in place of the send box', async () => {
+test('acceptance 5: a man without a subscription reads incoming messages, with Upgrade in place of the send box', async () => {
   const { woman, man } = await createMatchedMembers();
   const app = await renderChat(man, woman);
   await screen.findByRole('button', { name: 'Upgrade to message' });

@@ -10,7 +10,7 @@ import { fixtures } from '../support/app/index.js';
 
 const addMonthInJst = (instant) => addMonths(new TZDateMini(instant, '+09:00'), 1).getTime();
 
-test('buying the 1-month plan returns to the chat, where sending works, and ends in one month', async () => {
+test('acceptance 6: buying the 1-month plan returns to the chat, where sending works, and ends in one month', async () => {
   const { woman, man, matchId } = await createMatchedMembers();
   const app = await renderChat(man, woman);
   await app.pressControl('Upgrade to message');

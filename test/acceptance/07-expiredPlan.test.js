@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createMatchedMembers, renderChat } from '../support/app/chatSteps.js';
 import { fixtures } from '../support/app/index.js';
 
-test('a subscription whose endsAt is in the past locks sending, even while still marked active', async () => {
+test('acceptance 7: a subscription whose endsAt is in the past locks sending, even while still marked active', async () => {
   const { woman, man } = await createMatchedMembers({ man: { plan: 'm1' } });
   const endsAt = new Date('2026-01-31T15:30:00Z');
   await fixtures.writeDocument(`subscriptions/${man.uid}`, { active: true, endsAt });

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { fixtures, renderApp } from '../support/app/index.js';
 
-test('shows a blank child-support field to another member as a dash', async () => {
+test('acceptance 8: shows a blank child-support field to another member as a dash', async () => {
   const [mother, viewer] = await Promise.all([
     fixtures.createMember({ nickname: 'Aoi', profile: { childrenCount: 2, childSupport: null } }),
     fixtures.createMember({ gender: 'male' }),

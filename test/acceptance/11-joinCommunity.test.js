@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fixtures, renderApp } from '../support/app/index.js';
 
-test('raises the count of "Child dates OK" by 1 and lists the member who joined', async () => {
+test('acceptance 11: raises the count of "Child dates OK" by 1 and lists the member who joined', async () => {
   const member = await fixtures.createMember({ nickname: `Aoi${Date.now() % 1e6}` });
   const app = await renderApp({ member });
   await app.pressControl('Communities');

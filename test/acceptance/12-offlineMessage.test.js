@@ -22,7 +22,7 @@ async function sendWhileOffline(body) {
   return { ...members, app };
 }
 
-test('a message sent offline shows as failed, and Retry after reconnecting delivers it', async () => {
+test('acceptance 12: a message sent offline shows as failed, and Retry after reconnecting delivers it', async () => {
   const { app, matchId } = await sendWhileOffline('Are you free on Sunday?');
 
   await app.goOnline();

@@ -5,23 +5,18 @@ import {
 } from '@hidamari/functions/domain/limits.js';
 import { communityEditSchema } from '@hidamari/functions/domain/schemas/community.js';
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, Screen, ScreenHeader, SubmitFooter, TextField } from '../../components/index.js';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation.js';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
 import { CategoryField, CoverField } from '../communities/components/ProposalForm.js';
 import { useModeratorActions } from './hooks/useModeratorActions.js';
 import { createAction } from './moderatorActions.js';
 
 /** Approves `route.params.proposal` with the moderator's wording, category and cover. */
-export function ProposalEditScreen({ navigation, route }) {
+export function ProposalEditScreen({ route }) {
   const { t, i18n } = useTranslation();
   const { id, name, description, category, cover } = route.params.proposal;
-  const [isResolved, setIsResolved] = useState(false);
-  const { startAction, pendingActionName } = useModeratorActions({
-    onResolved: () => setIsResolved(true),
-  });
   const { control, handleSubmit, formState } = useForm({
     resolver: valibotResolver(communityEditSchema),
     defaultValues: {
@@ -31,11 +26,8 @@ export function ProposalEditScreen({ navigation, route }) {
       cover,
     },
   });
-
-  useDiscardConfirmation(formState.isDirty && !isResolved);
-  useEffect(() => {
-    if (isResolved) navigation.goBack();
-  }, [isResolved, navigation]);
+  const leaveScreen = useLeaveGuard({ hasChanges: formState.isDirty });
+  const { startAction, pendingActionName } = useModeratorActions({ onResolved: leaveScreen });
 
   const approveProposal = handleSubmit((community) =>
     startAction(

@@ -13,11 +13,11 @@ import {
   SubmitFooter,
 } from '../../components/index.js';
 import { useToast } from '../../context/ToastContext.js';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
 import { radii } from '../../theme/index.js';
 import { FreeTimeGrid } from './components/FreeTimeGrid.js';
 import { WithOwnProfile } from './components/WithOwnProfile.js';
 import { useFreeTimeLabel } from './hooks/useFreeTimeLabel.js';
-import { useLeaveGuard } from './hooks/useLeaveGuard.js';
 import { useSaveProfile } from './hooks/useSaveProfile.js';
 
 const isWeekend = (slot) => slot.startsWith('sat') || slot.startsWith('sun');

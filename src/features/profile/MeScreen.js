@@ -5,13 +5,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 import {
   IconButton,
   Logo,
-  Notice,
+  RetryNotice,
   Screen,
   ScreenHeader,
   Skeleton,
   SkeletonBlock,
 } from '../../components/index.js';
-import { useErrorMessage } from '../../hooks/useErrorMessage.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { useOwnDocument } from '../../hooks/useOwnDocument.js';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus.js';
@@ -23,20 +22,8 @@ import { CompletenessMeter } from './components/CompletenessMeter.js';
 import { OwnProfileCard } from './components/OwnProfileCard.js';
 
 function MeterFallback({ query }) {
-  const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   if (!useIsOnline()) return null;
-  if (query.error) {
-    return (
-      <Notice
-        tone="danger"
-        icon="alert-circle"
-        message={getErrorMessage(query.error)}
-        actionLabel={t('common.retry')}
-        onPress={() => query.refetch()}
-      />
-    );
-  }
+  if (query.error) return <RetryNotice error={query.error} onRetry={query.refetch} />;
   return (
     <Skeleton>
       <SkeletonBlock width="50%" />

@@ -5,9 +5,9 @@ import { useConfirmation } from '../../context/ConfirmationContext.js';
 import { useMember } from '../../context/SessionContext.js';
 import { useToast } from '../../context/ToastContext.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
 import { ProfileFields, ProfileFieldsSkeleton } from './components/ProfileFields.js';
 import { WithOwnProfile } from './components/WithOwnProfile.js';
-import { useLeaveGuard } from './hooks/useLeaveGuard.js';
 import { useProfileForm } from './hooks/useProfileForm.js';
 
 function ProfileEditor({ profile }) {

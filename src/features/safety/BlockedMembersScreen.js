@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { fetchOlderBlockedMembers, subscribeToBlockedMembers } from '../../api/blocks.js';
 import { Notice, PagedList, Screen, ScreenHeader, StateView } from '../../components/index.js';
 import { useApiClient } from '../../context/ServicesContext.js';
+import { useLiveList } from '../../hooks/useLiveList.js';
 import { queryKeys } from '../../storage/queryKeys.js';
 import { spacing } from '../../theme/index.js';
-import { useLiveList } from '../chat/hooks/useLiveList.js';
 import { BlockedMemberRow } from './components/BlockedMemberRow.js';
 
 const renderRow = ({ item }) => <BlockedMemberRow member={item} />;

@@ -29,8 +29,6 @@ export function AccountDeletionProvider({ children }) {
       art: 'bouquet',
       title: t('settings.deletion.doneTitle'),
       message: t('settings.deletion.doneMessage'),
-      confirmLabel: t('common.ok'),
-      cancelLabel: null,
     });
   }
 

@@ -1,15 +1,14 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Button, Screen, StateView, SubmitFooter } from '../../components/index.js';
+import { StyleSheet } from 'react-native';
+import { Button, Screen, Spinner, StateView, SubmitFooter } from '../../components/index.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { spacing, useTheme } from '../../theme/index.js';
+import { spacing } from '../../theme/index.js';
 import { useAccountDeletion } from './AccountDeletionContext.js';
 
 export function DeletionProgressScreen() {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { signOut } = useSession();
   const isOnline = useIsOnline();
   const { eraseAccount, isErasing, error } = useAccountDeletion();
@@ -39,14 +38,7 @@ export function DeletionProgressScreen() {
         title={t(`settings.deletion.${isInterrupted ? 'interruptedTitle' : 'progressTitle'}`)}
         message={t('settings.deletion.progressMessage')}
       >
-        {!isInterrupted && (
-          <ActivityIndicator
-            color={colors.accent}
-            accessible
-            accessibilityLabel={t('common.loading')}
-            style={styles.spinner}
-          />
-        )}
+        {!isInterrupted && <Spinner style={styles.spinner} />}
       </StateView>
     </Screen>
   );

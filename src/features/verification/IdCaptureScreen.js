@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation.js';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
 import { StepHeader } from '../onboarding/components/StepHeader.js';
 import { CaptureStep } from './components/CaptureStep.js';
 import { ReviewStep } from './components/ReviewStep.js';
@@ -9,21 +9,18 @@ import { useIdSubmission } from './hooks/useIdSubmission.js';
 const IMAGE_NAMES = ['documentBase64', 'selfieBase64'];
 const STEP_COUNT = IMAGE_NAMES.length + 1;
 
-export function IdCaptureScreen({ navigation, route }) {
+export function IdCaptureScreen({ route }) {
   const { t } = useTranslation();
   const { documentType } = route.params;
   const [images, setImages] = useState({});
   const { mutation, isSubmitted } = useIdSubmission(documentType);
   const missingImageName = IMAGE_NAMES.find((imageName) => !images[imageName]);
 
-  useDiscardConfirmation(Object.values(images).some(Boolean) && !isSubmitted, {
-    title: t('verification.discard.title'),
-    message: t('verification.discard.message'),
+  useLeaveGuard({
+    hasChanges: Object.values(images).some(Boolean),
+    isFinished: isSubmitted,
+    texts: { title: t('verification.discard.title'), message: t('verification.discard.message') },
   });
-
-  useEffect(() => {
-    if (isSubmitted) navigation.goBack();
-  }, [isSubmitted, navigation]);
 
   function setImage(imageName, base64) {
     mutation.reset();

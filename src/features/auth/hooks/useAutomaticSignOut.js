@@ -16,8 +16,6 @@ export function useAutomaticSignOut() {
       art: 'locked',
       title: t('common.accountUnavailableTitle'),
       message: t('errors.accountUnavailable'),
-      confirmLabel: t('common.ok'),
-      cancelLabel: null,
     });
   }, [status, signOut, requestConfirmation, t]);
 }

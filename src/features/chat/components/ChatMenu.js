@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, IconButton, Notice } from '../../../components/index.js';
+import { ActionSheet, IconButton, OfflineNotice } from '../../../components/index.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { ReportSheet } from '../../safety/components/ReportSheet.js';
 import { useChatActions } from '../hooks/useChatActions.js';
@@ -62,7 +62,7 @@ export function ChatMenu({ summary, nickname }) {
         title={nickname}
         actions={actions}
       >
-        {isOffline && <Notice tone="warning" icon="cloud-offline" title={t('common.offline')} />}
+        <OfflineNotice />
       </ActionSheet>
       <ReportSheet
         isOpen={openSheet === 'report'}

@@ -2,10 +2,10 @@ import { CONTACT_MASK } from '@hidamari/functions/domain/contactMasking.js';
 import { createExcerpt } from '@hidamari/functions/domain/text.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Avatar, CountBadge, Icon, Touchable } from '../../../components/index.js';
+import { useRowStyles } from '../../../components/rowStyles.js';
 import { useFormatters } from '../../../hooks/useFormatters.js';
-import { createThemedStyles, radii, shadows, spacing } from '../../../theme/index.js';
 import { useOpenChat } from '../hooks/useOpenChat.js';
 import { useQueueEntries } from '../SendQueueContext.js';
 
@@ -22,7 +22,7 @@ function formatPreview(t, { lastMessage, ownerId }) {
 
 export const ChatRow = memo(function ChatRow({ summary, partner }) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const rowStyles = useRowStyles();
   const { formatTimeOrDay, joinDetails } = useFormatters();
   const openChat = useOpenChat();
   const { matchId, unreadCount, isMuted } = summary;
@@ -42,9 +42,9 @@ export const ChatRow = memo(function ChatRow({ summary, partner }) {
   ]);
 
   return (
-    <Touchable label={label} onPress={() => openChat(summary)} style={styles.row}>
+    <Touchable label={label} onPress={() => openChat(summary)} style={rowStyles.frame}>
       <Avatar photo={partner?.photo} />
-      <View style={styles.lines}>
+      <View style={rowStyles.texts}>
         <View style={styles.line}>
           <AppText variant="rowTitle" numberOfLines={1} style={styles.nickname}>
             {nickname}
@@ -74,19 +74,9 @@ export function renderChatRow({ item }) {
   return <ChatRow summary={item.summary} partner={item.partner} />;
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: 14,
-    borderRadius: radii.row,
-    backgroundColor: colors.surface,
-    ...shadows.row,
-  },
-  lines: { flex: 1, gap: 2 },
+const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   nickname: { flexShrink: 1 },
   time: { marginLeft: 'auto' },
   preview: { flex: 1, fontSize: 14 },
-}));
+});

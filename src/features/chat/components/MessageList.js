@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, Button, IconButton, ListCell } from '../../../components/index.js';
+import { AppText, Button, IconButton, ListCell, Spinner } from '../../../components/index.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
-import { radii, shadows, sizes, spacing, useTheme } from '../../../theme/index.js';
+import { radii, shadows, sizes, spacing } from '../../../theme/index.js';
 import { ChatScrollView } from './ChatScrollView.js';
 import { MessageRow } from './MessageRow.js';
 import { SafetyNote } from './SafetyNote.js';
@@ -26,7 +26,6 @@ const renderRow = ({ item }) => <MessageRow {...item} />;
 
 function OlderMessagesStatus({ query }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   if (!useIsOnline()) {
     return (
       <AppText variant="caption" color="textMuted" isCentered>
@@ -37,9 +36,7 @@ function OlderMessagesStatus({ query }) {
   if (query.isFetchNextPageError) {
     return <Button variant="text" label={t('chat.loadOlder')} onPress={query.fetchNextPage} />;
   }
-  return (
-    <ActivityIndicator color={colors.accent} accessible accessibilityLabel={t('common.loading')} />
-  );
+  return <Spinner />;
 }
 
 export function MessageList({ listRef, rows, query }) {

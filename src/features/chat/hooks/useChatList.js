@@ -3,9 +3,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { fetchOlderChats, subscribeToChats } from '../../../api/chats.js';
 import { useApiClient } from '../../../context/ServicesContext.js';
+import { useLiveList } from '../../../hooks/useLiveList.js';
 import { queryKeys } from '../../../storage/queryKeys.js';
 import { useChatPartners } from './useChatPartners.js';
-import { useLiveList } from './useLiveList.js';
 
 /** A live, paged list of `{ id, summary, partner }` for 'newMatches', 'conversations' or 'closed'. */
 export function useChatList(listName) {

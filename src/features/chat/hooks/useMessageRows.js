@@ -3,10 +3,10 @@ import { useEffect, useMemo } from 'react';
 import { fetchOlderMessages, subscribeToMessages } from '../../../api/messages.js';
 import { useApiClient } from '../../../context/ServicesContext.js';
 import { useMember } from '../../../context/SessionContext.js';
+import { useLiveList } from '../../../hooks/useLiveList.js';
 import { queryKeys } from '../../../storage/queryKeys.js';
 import { buildMessageRows } from '../buildMessageRows.js';
 import { useQueueEntries, useSendQueue } from '../SendQueueContext.js';
-import { useLiveList } from './useLiveList.js';
 
 /** Returns the chat's stored and queued messages as `rows`, and the `query` that pages them. */
 export function useMessageRows(matchId) {

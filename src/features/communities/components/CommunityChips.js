@@ -8,7 +8,7 @@ import { useCommunityLabels } from '../hooks/useCommunityLabels.js';
 const COLLAPSED_CHIP_COUNT = 6;
 
 /** The communities of a MemberProfile: pinned, then shared with the viewer, then the rest. */
-export function CommunityChips({ member, style }) {
+export function CommunityChips({ member }) {
   const { communityIds = [], pinnedCommunityIds = [], sharedCommunityIds = [] } = member;
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -33,7 +33,7 @@ export function CommunityChips({ member, style }) {
   }
 
   return (
-    <ChipGroup style={style}>
+    <ChipGroup>
       {(isCollapsed ? communities.slice(0, COLLAPSED_CHIP_COUNT) : communities).map((community) => (
         <Chip
           key={community.id}

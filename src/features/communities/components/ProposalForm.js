@@ -8,7 +8,7 @@ import { useDeferredValue, useMemo } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Card, Field, SegmentedControl, TextField } from '../../../components/index.js';
+import { AppText, Card, SegmentedField, TextField } from '../../../components/index.js';
 import { createThemedStyles, radii, spacing } from '../../../theme/index.js';
 import { useCommunityCatalog } from '../hooks/useCommunityCatalog.js';
 import { CommunityCover } from './CommunityCover.js';
@@ -46,19 +46,17 @@ function SimilarCommunities({ control }) {
 
 export function CategoryField({ control }) {
   const { t } = useTranslation();
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control, name: 'category' });
-  const label = t('communities.proposal.category');
   const options = COMMUNITY_CATEGORIES.map((category) => ({
     value: category,
     label: t(`communities.categories.${category}`),
   }));
   return (
-    <Field ref={ref} label={label} errorCode={error?.message}>
-      <SegmentedControl label={label} options={options} value={value} onChange={onChange} />
-    </Field>
+    <SegmentedField
+      control={control}
+      name="category"
+      label={t('communities.proposal.category')}
+      options={options}
+    />
   );
 }
 

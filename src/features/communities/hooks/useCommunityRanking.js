@@ -7,7 +7,7 @@ import { useOwnDocument } from '../../../hooks/useOwnDocument.js';
 
 /**
  * Orders the catalog by recommendation and by popularity. The order is fixed until `resetRanking`,
- * so that a card does not move or vanish under the finger that has just joined it.
+ * so that joining a community does not move or remove its card.
  */
 export function useCommunityRanking({ communities, communitiesById }, joinedIds) {
   const member = useMember();

@@ -24,8 +24,6 @@ function useLikeErrorFeedback() {
         art: 'hourglass-not-done',
         title: t('likes.limitTitle'),
         message: t('errors.likeLimitReached'),
-        confirmLabel: t('common.ok'),
-        cancelLabel: null,
       });
     },
     [t, requestConfirmation, showErrorToast],

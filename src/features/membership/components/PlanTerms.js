@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Touchable } from '../../../components/index.js';
 import { useFormatters } from '../../../hooks/useFormatters.js';
 import { sizes, spacing } from '../../../theme/index.js';
-
-const LEGAL_DOCUMENTS = ['terms', 'privacy'];
+import { LEGAL_DOCUMENTS } from '../../legal/legalDocuments.js';
 
 /** The end date that buying `plan` would give, and the legal links. */
 export function PlanTerms({ plan, currentEndsAt }) {

@@ -10,7 +10,7 @@ import { ACTION_APPEARANCES } from '../moderatorActions.js';
 export function AuditEntryRow({ entry, isTargetHidden = false, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatDay, formatTime, formatReviewReason, joinDetails } = useFormatters();
+  const { formatDayAndTime, formatReviewReason, joinDetails } = useFormatters();
   const { action, moderatorNickname, targetNickname, reason, details, createdAt } = entry;
   const { icon, tone } = ACTION_APPEARANCES[action];
   const toneColors = COLORS_BY_TONE[tone];
@@ -21,10 +21,7 @@ export function AuditEntryRow({ entry, isTargetHidden = false, onPress }) {
       }),
     joinDetails((details.fields ?? []).map((fieldName) => t(`moderation.fields.${fieldName}`))),
     reason && t('moderation.audit.reason', { reason: formatReviewReason(reason) }),
-    joinDetails([
-      `${formatDay(createdAt)} ${formatTime(createdAt)}`,
-      moderatorNickname ?? t('moderation.audit.operator'),
-    ]),
+    joinDetails([formatDayAndTime(createdAt), moderatorNickname ?? t('moderation.audit.operator')]),
   ];
   return (
     <ListRow

@@ -1,12 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
-import { QueryFallback, StateView } from '../../../components/index.js';
+import { ScrollView, StyleSheet } from 'react-native';
+import { AppRefreshControl, QueryFallback, StateView } from '../../../components/index.js';
 import { useErrorToast } from '../../../hooks/useErrorToast.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { queryKeys } from '../../../storage/queryKeys.js';
-import { spacing, useTheme } from '../../../theme/index.js';
+import { spacing } from '../../../theme/index.js';
 import { useModeratorActions } from '../hooks/useModeratorActions.js';
 import { useQueue } from '../hooks/useQueue.js';
 import { QUEUE_DEFINITIONS } from '../queueDefinitions.js';
@@ -69,7 +69,6 @@ function EmptyQueue({ queueName, query, isRefreshing, onRefresh }) {
 /** The current item of one queue above its decisions. A decision moves on to the next item. */
 export function QueuePane({ queueName }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const queue = useQueue(queueName);
   const { isRefreshing, refreshQueries } = useManualRefresh();
   const [isListOpen, setIsListOpen] = useState(false);
@@ -86,15 +85,7 @@ export function QueuePane({ queueName }) {
         // Each item starts scrolled to the top.
         key={item?.id}
         contentContainerStyle={styles.content}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refreshQueries}
-            tintColor={colors.accent}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.surface}
-          />
-        }
+        refreshControl={<AppRefreshControl refreshing={isRefreshing} onRefresh={refreshQueries} />}
       >
         {item ? (
           <Review

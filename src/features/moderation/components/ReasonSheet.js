@@ -5,7 +5,15 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { AppText, Button, ListRow, Notice, Sheet, TextField } from '../../../components/index.js';
+import {
+  AppText,
+  Button,
+  ListRow,
+  Notice,
+  OfflineNotice,
+  Sheet,
+  TextField,
+} from '../../../components/index.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { spacing, useTheme } from '../../../theme/index.js';
 
@@ -52,7 +60,7 @@ function ReasonForm({ action, resolvedCount, isOpen, pendingReasonCode, onSubmit
         icon={isDestructive ? 'warning' : 'information-circle'}
         message={t(`moderation.actions.${name}.message`)}
       />
-      {!isOnline && <Notice tone="warning" icon="cloud-offline" message={t('errors.offline')} />}
+      <OfflineNotice />
       <AppText variant="label" color="textMuted" role="heading" style={styles.heading}>
         {t('moderation.reason.choose')}
       </AppText>

@@ -20,12 +20,12 @@ function EvidenceSection({ title, children }) {
 function EvidenceMessage({ message: { isFromTarget, body, sentAt }, nickname }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDay, formatTime, joinDetails } = useFormatters();
+  const { formatDayAndTime, joinDetails } = useFormatters();
   const senderName = isFromTarget ? nickname : t('moderation.reports.reporter');
   return (
     <View accessible style={[styles.message, !isFromTarget && styles.reporterMessage]}>
       <AppText variant="micro" color="textMuted">
-        {joinDetails([senderName, `${formatDay(sentAt)} ${formatTime(sentAt)}`])}
+        {joinDetails([senderName, formatDayAndTime(sentAt)])}
       </AppText>
       <AppText style={[styles.bubble, isFromTarget && styles.targetBubble]}>{body}</AppText>
     </View>
@@ -36,7 +36,7 @@ function EvidenceMessage({ message: { isFromTarget, body, sentAt }, nickname }) 
 export function ReportCard({ report, nickname, currentIntro }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDay, formatTime } = useFormatters();
+  const { formatDayAndTime } = useFormatters();
   const { reason, note, state, isReporterVerified, reportedIntro, messages, createdAt } = report;
   const isChildSafety = reason === 'minor';
   return (
@@ -51,7 +51,7 @@ export function ReportCard({ report, nickname, currentIntro }) {
             {t(`common.reportReasons.${reason}`)}
           </AppText>
           <AppText variant="caption" color="textMuted">
-            {`${formatDay(createdAt)} ${formatTime(createdAt)}`}
+            {formatDayAndTime(createdAt)}
           </AppText>
         </View>
       </View>

@@ -3,9 +3,13 @@ import { GENDERS } from '@hidamari/functions/domain/enums.js';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PrefectureSheet, SelectField, TextField } from '../../../components/index.js';
+import {
+  PrefectureSheet,
+  SegmentedField,
+  SelectField,
+  TextField,
+} from '../../../components/index.js';
 import { useFormatters } from '../../../hooks/useFormatters.js';
-import { SegmentedField } from './SegmentedField.js';
 
 export function GenderField({ control }) {
   const { t } = useTranslation();

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Card, Checkbox, Field, Icon, Touchable } from '../../../components/index.js';
 import { createThemedStyles, sizes, spacing } from '../../../theme/index.js';
-
-const LEGAL_DOCUMENTS = ['terms', 'privacy'];
+import { LEGAL_DOCUMENTS } from '../../legal/legalDocuments.js';
 
 export function ConsentField({ control }) {
   const { t } = useTranslation();

@@ -44,8 +44,6 @@ export function useRegistration() {
           : 'onboarding.account.refusedTitle',
       ),
       message: getErrorMessage(error),
-      confirmLabel: t('common.ok'),
-      cancelLabel: null,
     });
   }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, Notice } from '../../../components/index.js';
+import { ActionSheet, Notice, OfflineNotice } from '../../../components/index.js';
 import { useFormatters } from '../../../hooks/useFormatters.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 
@@ -51,7 +51,7 @@ export function PhotoActionSheet({ editor, photoIndex, onView, ...sheetProps }) 
       actions={actions}
       {...sheetProps}
     >
-      {isOffline && <Notice tone="warning" icon="cloud-offline" title={t('common.offline')} />}
+      <OfflineNotice />
       {isRejected && (
         <Notice
           tone="danger"

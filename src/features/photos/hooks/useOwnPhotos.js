@@ -12,18 +12,16 @@ const NO_PHOTOS = [];
  * Returns the member's `photos` in order, the `mainPhoto` image (the first that is not rejected, or
  * null) and the `query`. A listener refetches them whenever a moderator or another phone changes one.
  */
-export function useOwnPhotos({ isEnabled = true } = {}) {
+export function useOwnPhotos() {
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
   const query = useOperationQuery({
     queryKey: queryKeys.ownPhotos,
     operation: 'listOwnPhotos',
-    enabled: isEnabled,
   });
   const { data: photoDocuments } = useLiveQuery({
     queryKey: queryKeys.ownPhotoDocuments,
     subscribe: (onData, onError) => subscribeToOwnPhotoDocuments(apiClient, onData, onError),
-    isEnabled,
   });
 
   useEffect(() => {

@@ -46,7 +46,7 @@ function OwnChildrenRows({ profile }) {
   );
 }
 
-/** The family section of `profile`: a MemberProfile, or a profile document with `eligibility`. */
+/** The family section of a MemberProfile. */
 export function FamilyCard({ profile }) {
   const { t } = useTranslation();
   return (

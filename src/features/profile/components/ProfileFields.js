@@ -2,7 +2,7 @@ import { MAX_PARENT_TEXT_LENGTH } from '@hidamari/functions/domain/limits.js';
 import { useTranslation } from 'react-i18next';
 import { Card, Notice, Skeleton, SkeletonBlock } from '../../../components/index.js';
 import { useMember } from '../../../context/SessionContext.js';
-import { useDiscardDialog } from '../../../hooks/useDiscardConfirmation.js';
+import { useDiscardDialog } from '../../../hooks/useDiscardDialog.js';
 import { radii } from '../../../theme/index.js';
 import { AboutSection } from './AboutSection.js';
 import { FamilySection } from './FamilySection.js';

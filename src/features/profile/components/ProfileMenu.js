@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, Notice } from '../../../components/index.js';
+import { ActionSheet, OfflineNotice } from '../../../components/index.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { ReportSheet } from '../../safety/components/ReportSheet.js';
 import { useBlockMember } from '../../safety/hooks/useBlockMember.js';
@@ -37,7 +37,7 @@ export function ProfileMenu({ member, isOpen, onClose, onBlocked }) {
   return (
     <>
       <ActionSheet title={member.nickname} actions={actions} isOpen={isOpen} onClose={onClose}>
-        {isOffline && <Notice tone="warning" icon="cloud-offline" title={t('common.offline')} />}
+        <OfflineNotice />
       </ActionSheet>
       <ReportSheet
         member={member}

@@ -5,12 +5,12 @@ import {
   Button,
   Checkbox,
   Notice,
+  OfflineNotice,
   Sheet,
   StateView,
   SubmitFooter,
   Tag,
 } from '../../../components/index.js';
-import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { useReport } from '../hooks/useReport.js';
 import { ReportForm } from './ReportForm.js';
 
@@ -18,7 +18,6 @@ import { ReportForm } from './ReportForm.js';
 export function ReportSheet({ isOpen, onClose, member, matchId, onBlocked }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const report = useReport({ member, matchId, isVisible: isOpen });
   const { nickname } = member;
 
@@ -63,9 +62,7 @@ export function ReportSheet({ isOpen, onClose, member, matchId, onBlocked }) {
       isOpen={isOpen}
       onClose={handleClose}
       title={t('safety.report.title', { nickname })}
-      header={
-        !isOnline && <Notice tone="warning" icon="cloud-offline" title={t('common.offline')} />
-      }
+      header={<OfflineNotice />}
       footer={footer}
     >
       {report.isSent ? (

@@ -1,6 +1,6 @@
 import { createThemedStyles, radii, shadows, spacing } from '../../../theme/index.js';
 
-export const RESULT_PHOTO_ASPECT_RATIO = 1.05;
+const RESULT_PHOTO_ASPECT_RATIO = 1.05;
 
 /** The frame that member cards, ad cards and their skeleton share. */
 export const useResultCardStyles = createThemedStyles((colors) => ({

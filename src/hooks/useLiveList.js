@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useLiveQuery } from '../../../hooks/useLiveQuery.js';
-import { appendOlderItems, mergeNewestPage } from '../pageMerging.js';
+import { appendOlderItems, mergeNewestPage } from '../storage/pageMerging.js';
+import { useLiveQuery } from './useLiveQuery.js';
 
 const NO_ITEMS = [];
 

@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../context/ConfirmationContext.js';
 
@@ -14,16 +13,4 @@ export function useDiscardDialog(texts) {
       isDestructive: true,
       ...texts,
     });
-}
-
-/** Asks before the screen is left while `hasUnsavedInput`. `texts` overrides the dialog's own. */
-export function useDiscardConfirmation(hasUnsavedInput, { onDiscard, ...texts } = {}) {
-  const navigation = useNavigation();
-  const confirmDiscard = useDiscardDialog(texts);
-
-  usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    if (!(await confirmDiscard())) return;
-    onDiscard?.();
-    navigation.dispatch(data.action);
-  });
 }

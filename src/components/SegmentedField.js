@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
-import { Field, SegmentedControl } from '../../../components/index.js';
+import { Field } from './Field.js';
+import { SegmentedControl } from './SegmentedControl.js';
 
 /** A SegmentedControl bound to react-hook-form. */
 export function SegmentedField({ control, name, label, options }) {

@@ -1,0 +1,1 @@
+export const LEGAL_DOCUMENTS = ['terms', 'privacy'];
