@@ -8,9 +8,18 @@ async function renderAppWithPushes(member) {
   const { pushService } = app.getServices();
   const onReceive = jest.spyOn(pushService, 'onReceive').mockReturnValue(() => {});
   await waitFor(() => expect(onReceive).toHaveBeenCalled());
-  const emitLatestPush = async () =>
-    onReceive.mock.lastCall[0]((await fixtures.listPushes(member)).at(-1));
-  return { app, emitLatestPush };
+
+  // The server sends a push after the write that the fixture waits for.
+  async function emitPush(expectedType) {
+    const push = await waitFor(async () => {
+      const payload = (await fixtures.listPushes(member)).find(({ type }) => type === expectedType);
+      expect(payload).toBeDefined();
+      return payload;
+    });
+    onReceive.mock.lastCall[0](push);
+  }
+
+  return { app, emitPush };
 }
 
 async function openSettings(app) {
@@ -20,9 +29,9 @@ async function openSettings(app) {
 
 test('a message banner opens its chat', async () => {
   const { woman, man } = await createMatchedMembers();
-  const { app, emitLatestPush } = await renderAppWithPushes(man);
+  const { app, emitPush } = await renderAppWithPushes(man);
   await fixtures.sendMessage(woman, man, 'Good morning');
-  await emitLatestPush();
+  await emitPush('message');
 
   await app.pressControl('New message');
 
@@ -31,10 +40,10 @@ test('a message banner opens its chat', async () => {
 
 test('no banner shows for the open chat', async () => {
   const { woman, man } = await createMatchedMembers();
-  const { app, emitLatestPush } = await renderAppWithPushes(man);
+  const { app, emitPush } = await renderAppWithPushes(man);
   await openChat(app, woman);
   await fixtures.sendMessage(woman, man, 'First');
-  await emitLatestPush();
+  await emitPush('message');
 
   await fixtures.sendMessage(woman, man, 'Second');
 
@@ -47,13 +56,13 @@ test('a like refreshes the cached list, and its banner opens Likes from another 
     fixtures.createMember(),
     fixtures.createMember({ gender: 'male', nickname: 'Ren' }),
   ]);
-  const { app, emitLatestPush } = await renderAppWithPushes(member);
+  const { app, emitPush } = await renderAppWithPushes(member);
   await app.pressControl('Likes');
   await app.waitForStoredText('receivedLikes');
   await app.pressControl('Chats');
   await app.pressControl('Closed chats');
   await fixtures.sendLike(sender, member);
-  await emitLatestPush();
+  await emitPush('like');
 
   await app.pressControl('You have a new like');
 
@@ -67,12 +76,12 @@ test('no match banner shows behind the match dialog', async () => {
     fixtures.createMember({ gender: 'male', nickname: 'Ren' }),
   ]);
   await fixtures.sendLike(sender, member);
-  const { app, emitLatestPush } = await renderAppWithPushes(member);
+  const { app, emitPush } = await renderAppWithPushes(member);
   await app.pressControl('Likes');
   await app.pressControl('Like Ren back');
   await app.waitForText('Say hello');
 
-  await emitLatestPush();
+  await emitPush('match');
   await app.pressControl('Later');
 
   await app.waitForTextToDisappear('Say hello');

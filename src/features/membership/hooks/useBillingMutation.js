@@ -13,17 +13,12 @@ export function useBillingMutation(options) {
   async function applyReceipt(receipt) {
     const result = await callOperation(apiClient, 'applyReceipt', { receipt });
     // The response can arrive before the listener's snapshot, and the chat must open unlocked.
-    if (!result.wasAlreadyApplied) {
-      queryClient.setQueryData(
-        queryKeys.ownDocument('subscriptions', memberId),
-        (subscription) => ({
-          ...subscription,
-          plan: result.plan,
-          endsAt: result.endsAt,
-          active: true,
-        }),
-      );
-    }
+    const { plan, endsAt } = result;
+    queryClient.setQueryData(queryKeys.ownDocument('subscriptions', memberId), (subscription) =>
+      subscription?.endsAt >= endsAt
+        ? subscription
+        : { ...subscription, plan, endsAt, active: true },
+    );
     return result;
   }
 
