@@ -13,8 +13,6 @@ import { SafetyNote } from './SafetyNote.js';
 
 // As a fraction of the list's height: nearer the end than this, new messages scroll into view.
 const END_THRESHOLD = 0.3;
-// Small enough that one page of single-line messages does not load a second one unscrolled.
-const START_THRESHOLD = 0.2;
 const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: END_THRESHOLD,
@@ -73,7 +71,7 @@ export function MessageList({ listRef, rows, query }) {
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         ListHeaderComponent={listHeader}
         onStartReached={() => query.hasNextPage && query.fetchNextPage()}
-        onStartReachedThreshold={START_THRESHOLD}
+        onStartReachedThreshold={0.5}
         onScroll={handleScroll}
       />
       {lastSeenSentAt !== null && (
