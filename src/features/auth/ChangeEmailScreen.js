@@ -10,12 +10,12 @@ import {
   EmailField,
   ListRow,
   Notice,
-  PasswordField,
   Screen,
   ScreenHeader,
   SubmitFooter,
 } from '../../components/index.js';
 import { useApiClient } from '../../context/ServicesContext.js';
+import { CurrentPasswordField } from './components/CurrentPasswordField.js';
 import { EmailSentScreen } from './components/EmailSentScreen.js';
 import { useCredentialMutation } from './hooks/useCredentialMutation.js';
 import { useCurrentEmail } from './hooks/useCurrentEmail.js';
@@ -76,10 +76,8 @@ export function ChangeEmailScreen({ navigation }) {
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('password')}
         />
-        <PasswordField
+        <CurrentPasswordField
           control={form.control}
-          name="password"
-          label={t('auth.currentPassword')}
           returnKeyType="send"
           onSubmitEditing={submitForm}
         />

@@ -12,7 +12,6 @@ import {
   Button,
   Card,
   Notice,
-  PasswordField,
   Screen,
   ScreenHeader,
   SubmitFooter,
@@ -21,6 +20,7 @@ import { useApiClient } from '../../context/ServicesContext.js';
 import { useSession } from '../../context/SessionContext.js';
 import { useToast } from '../../context/ToastContext.js';
 import { useErrorToast } from '../../hooks/useErrorToast.js';
+import { CurrentPasswordField } from './components/CurrentPasswordField.js';
 import { NewPasswordField } from './components/NewPasswordField.js';
 import { useCredentialMutation } from './hooks/useCredentialMutation.js';
 
@@ -82,10 +82,8 @@ export function ChangePasswordScreen({ navigation }) {
       }
     >
       <Card>
-        <PasswordField
+        <CurrentPasswordField
           control={form.control}
-          name="password"
-          label={t('auth.currentPassword')}
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('newPassword')}

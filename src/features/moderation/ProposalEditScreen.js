@@ -9,7 +9,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, Screen, ScreenHeader, SubmitFooter, TextField } from '../../components/index.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
-import { CategoryField, CoverField } from '../communities/components/ProposalForm.js';
+import { CategoryField, CoverField } from '../communities/components/CommunityFields.js';
 import { useModeratorActions } from './hooks/useModeratorActions.js';
 import { createAction } from './moderatorActions.js';
 

@@ -5,13 +5,13 @@ import { reauthenticateUser } from '../../api/auth.js';
 import {
   Card,
   PageTitle,
-  PasswordField,
   Screen,
   ScreenHeader,
   SubmitFooter,
   TextField,
 } from '../../components/index.js';
 import { useApiClient } from '../../context/ServicesContext.js';
+import { CurrentPasswordField } from '../auth/components/CurrentPasswordField.js';
 import { useCredentialMutation } from '../auth/hooks/useCredentialMutation.js';
 import { useCurrentEmail } from '../auth/hooks/useCurrentEmail.js';
 import { useAccountDeletion } from './AccountDeletionContext.js';
@@ -60,12 +60,7 @@ export function DeletionConfirmationScreen() {
           submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('password')}
         />
-        <PasswordField
-          control={form.control}
-          name="password"
-          label={t('auth.currentPassword')}
-          returnKeyType="done"
-        />
+        <CurrentPasswordField control={form.control} returnKeyType="done" />
       </Card>
     </Screen>
   );

@@ -22,6 +22,16 @@ async function expectDeleted(app, member) {
   await waitFor(async () => expect(await fixtures.findAuthUser(member.email)).toBeNull());
 }
 
+async function renderInterruptedDeletion() {
+  const member = await fixtures.createMember();
+  const app = await renderApp({ member });
+  const endFault = app.failOperation('eraseMemberData');
+  await markAsDeleting(member);
+  await app.waitForText('Deletion hasn’t finished yet');
+  endFault();
+  return { app, member };
+}
+
 test('says what is erased and when the paid time that is lost would end', async () => {
   const { app } = await renderDeletion({ gender: 'male', plan: 'm3' });
 
@@ -65,26 +75,16 @@ test('confirms the deletion when the response is lost', async () => {
 });
 
 test('offers Retry for an interrupted deletion', async () => {
-  const member = await fixtures.createMember();
-  const app = await renderApp({ member });
-  const endFault = app.failOperation('eraseMemberData');
-  await markAsDeleting(member);
-  await app.waitForText('Deletion hasn’t finished yet');
+  const { app, member } = await renderInterruptedDeletion();
 
-  endFault();
   await app.pressControl('Retry');
 
   await expectDeleted(app, member);
 });
 
 test('finishes an interrupted deletion by itself after a restart', async () => {
-  const member = await fixtures.createMember();
-  const app = await renderApp({ member });
-  const endFault = app.failOperation('eraseMemberData');
-  await markAsDeleting(member);
-  await app.waitForText('Deletion hasn’t finished yet');
+  const { app, member } = await renderInterruptedDeletion();
 
-  endFault();
   await app.restart();
 
   await expectDeleted(app, member);

@@ -1,19 +1,18 @@
 import { findSimilarCommunities } from '@hidamari/functions/domain/communitySimilarity.js';
-import { COMMUNITY_CATEGORIES } from '@hidamari/functions/domain/enums.js';
 import {
   MAX_COMMUNITY_DESCRIPTION_LENGTH,
   MAX_COMMUNITY_NAME_LENGTH,
 } from '@hidamari/functions/domain/limits.js';
 import { useDeferredValue, useMemo } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText, Card, SegmentedField, TextField } from '../../../components/index.js';
+import { AppText, Card, TextField } from '../../../components/index.js';
 import { createThemedStyles, radii, spacing } from '../../../theme/index.js';
 import { useCommunityCatalog } from '../hooks/useCommunityCatalog.js';
 import { CommunityCover } from './CommunityCover.js';
+import { CategoryField, CoverField } from './CommunityFields.js';
 import { CommunityRow } from './CommunityRow.js';
-import { CoverPicker } from './CoverPicker.js';
 
 const SIMILAR_COMMUNITY_COUNT = 3;
 
@@ -44,22 +43,6 @@ function SimilarCommunities({ control }) {
   );
 }
 
-export function CategoryField({ control }) {
-  const { t } = useTranslation();
-  const options = COMMUNITY_CATEGORIES.map((category) => ({
-    value: category,
-    label: t(`communities.categories.${category}`),
-  }));
-  return (
-    <SegmentedField
-      control={control}
-      name="category"
-      label={t('communities.proposal.category')}
-      options={options}
-    />
-  );
-}
-
 function CoverPreview({ control }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -71,11 +54,6 @@ function CoverPreview({ control }) {
       </AppText>
     </CommunityCover>
   );
-}
-
-export function CoverField({ control }) {
-  const { value, onChange } = useController({ control, name: 'cover' }).field;
-  return <CoverPicker value={value} onChange={onChange} />;
 }
 
 export function ProposalForm({ control }) {
