@@ -10,6 +10,7 @@ import { createI18n } from '../../../src/locales/createI18n.js';
 import { authPersistence } from '../../../src/services/authPersistence.js';
 import { openStorage } from '../../../src/storage/openStorage.js';
 import { addCleanupTask, unmountAndCleanUp } from './cleanupTasks.js';
+import { flushListenStream } from './flushListenStream.js';
 import * as interactions from './interactions.js';
 import { setAppState } from './mocks/appState.js';
 import { operationFaults } from './network.js';
@@ -29,6 +30,7 @@ async function launchApp({ member, fakeState }) {
   const deviceModules = createFakeDeviceModules(devApp);
 
   addCleanupTask(async () => {
+    await flushListenStream(apiClient.firestore);
     devApp.dispose();
     await deleteApp(apiClient.app);
   });
