@@ -27,16 +27,14 @@ test('creating a message triggers its masked delivery', async () => {
   const sender = await factory.createMember({ gender: 'female', visibility: 'all' });
   const recipient = await factory.createMember({ gender: 'male', visibility: 'all' });
   const matchId = await factory.createMatch(sender.uid, recipient.uid);
-  const reference = await backend.firestore
-    .collection(`matches/${matchId}/messages`)
-    .add(
-      buildPendingMessage({
-        matchId,
-        senderId: sender.uid,
-        body: '090-1234-5678',
-        sentAt: new Date(),
-      }),
-    );
+  const reference = await backend.firestore.collection(`matches/${matchId}/messages`).add(
+    buildPendingMessage({
+      matchId,
+      senderId: sender.uid,
+      body: '090-1234-5678',
+      sentAt: new Date(),
+    }),
+  );
 
   const message = await waitForSnapshot(
     reference,
