@@ -1,4 +1,5 @@
 import { setUpBrowser } from '../support/browser/setUpBrowser.js';
+import { waitUntilSettled } from '../support/browser/waitUntilSettled.js';
 import * as fixtures from '../support/fixtures/index.js';
 import { writeMessageHistory } from '../support/writeMessageHistory.js';
 
@@ -15,6 +16,8 @@ async function openLongChat() {
   await app.pressControl('Chats');
   await app.pressControl('Kenji, new match');
   await expectVisibleMessage(app, 'Message 70');
+  // FlashList undoes a scroll that comes while it is still positioning itself at the end.
+  await waitUntilSettled(app.page);
   return { app, receiveMessage: (body) => fixtures.sendMessage(man, woman, body) };
 }
 

@@ -1,4 +1,5 @@
 import { TEST_LOGINS } from '../../dev/seed/logins.js';
+import { waitUntilSettled } from '../support/browser/waitUntilSettled.js';
 import * as fixtures from '../support/fixtures/index.js';
 import { writeMessageHistory } from '../support/writeMessageHistory.js';
 
@@ -132,6 +133,7 @@ export default [
       await writeMessageHistory(fixtures, pair, 25, { body: TEXTS[language].lines[0] });
       const app = await openChat(context, woman, man);
       await app.waitForText(TEXTS[language].lines[0]);
+      await waitUntilSettled(app.page);
       await app.page.mouse.move(160, 300);
       await app.page.mouse.wheel(0, -900);
       const jumpButton = app.page.getByLabel(t('chat.jumpToLatest'));

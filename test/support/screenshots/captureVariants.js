@@ -1,35 +1,17 @@
 import path from 'node:path';
 import { DEFAULT_VIEWPORT } from '../browser/openApp.js';
+import { waitUntilSettled } from '../browser/waitUntilSettled.js';
 
 const HEIGHTS_BY_WIDTH = { 390: 844, 320: 640 };
-const SETTLE_OPTIONS = { idleDurationMs: 200, timeoutMs: 3000 };
 // Icons set their font inline, which takes precedence over this rule.
 const SYSTEM_FONT_STYLE = `html :is([dir], input, textarea) {
   font-family: Inter, 'Noto Sans CJK JP', system-ui, sans-serif;
 }`;
 
-// Runs in the page. The timeout covers screens that never stop animating.
-async function waitUntilSettled({ idleDurationMs, timeoutMs }) {
-  const { document, MutationObserver, requestAnimationFrame } = globalThis;
-  const deadline = Date.now() + timeoutMs;
-  let lastChangeTime = Date.now();
-  const observer = new MutationObserver(() => {
-    lastChangeTime = Date.now();
-  });
-  observer.observe(document.body, { subtree: true, childList: true, attributes: true });
-
-  const isLoadingImage = (image) => !image.complete && image.checkVisibility();
-  const isBusy = () =>
-    Date.now() - lastChangeTime < idleDurationMs || [...document.images].some(isLoadingImage);
-  while (isBusy() && Date.now() < deadline) await new Promise(requestAnimationFrame);
-  observer.disconnect();
-  await document.fonts.ready;
-}
-
 async function applyVariant(page, { colorScheme, viewport }) {
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
-  await page.evaluate(waitUntilSettled, SETTLE_OPTIONS);
+  await waitUntilSettled(page);
 }
 
 /** Saves the page's current state in each colour scheme and width, then restores the default. */
