@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fixtures, renderApp } from '../support/app/index.js';
 
 test('acceptance 11: raises the count of "Child dates OK" by 1 and lists the member who joined', async () => {
@@ -11,9 +11,11 @@ test('acceptance 11: raises the count of "Child dates OK" by 1 and lists the mem
   const readDisplayedCount = () =>
     Number(/\d+/.exec(screen.getByText(/^Children · /).props.children)?.[0] ?? 0);
   await screen.findByText('Members');
-  const initialCount = readDisplayedCount();
+  const joinButton = await screen.findByRole('button', { name: 'Join' });
 
-  await app.pressControl('Join');
+  // No await between these two, or a refetch could bring in another test's join.
+  const initialCount = readDisplayedCount();
+  fireEvent.press(joinButton);
 
   await screen.findByRole('button', { name: 'Joined' });
   expect(readDisplayedCount()).toBe(initialCount + 1);
