@@ -39,6 +39,8 @@ const useStyles = createThemedStyles((colors) => ({
     padding: spacing.xxl,
     paddingBottom: spacing.lg,
     borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
 }));

@@ -144,6 +144,39 @@ export default [
     },
   },
   {
+    name: 'loading',
+    async run({ openApp, t, language }) {
+      const { woman, man } = await createConversation(language);
+      const app = await openApp({ member: woman });
+      await app.pressControl(t('common.tabs.Chats'));
+      await app.waitForText(man.nickname);
+      // Leaves Firestore's requests unanswered.
+      await app.page.route(/\/Listen\/channel/, () => {});
+      await app.pressControl(new RegExp(`^${man.nickname}`));
+      await app.capture('loading');
+    },
+  },
+  {
+    name: 'rejected',
+    async run(context) {
+      const { t, language } = context;
+      const { woman, man, matchId } = await createConversation(language);
+      await fixtures.writeDocument(`matches/${matchId}/messages/rejected`, {
+        matchId,
+        senderId: woman.uid,
+        body: TEXTS[language].reply,
+        sentAt: new Date(),
+        readAt: null,
+        deliveryStatus: 'rejected',
+        errorCode: 'messageRateLimited',
+        readerIds: [woman.uid],
+      });
+      const app = await openChat(context, woman, man);
+      await app.waitForText(new RegExp(t('errors.messageRateLimited')));
+      await app.capture('rejected');
+    },
+  },
+  {
     name: 'suspended',
     async run({ openApp, t, language }) {
       const { woman, man } = await createConversation(language);

@@ -170,6 +170,32 @@ export default [
     },
   },
   {
+    name: 'proposal-limit',
+    async run(context) {
+      const { t, language } = context;
+      const { proposalName, description, otherNames } = TEXTS_BY_LANGUAGE[language];
+      const member = await fixtures.createMember();
+      for (const name of [proposalName, ...otherNames]) {
+        await createProposal(member, name, description, { art: 'shortcake', gradientIndex: 4 });
+      }
+      const app = await openCommunities(context, member);
+      await app.pressControl(t('communities.proposal.title'));
+      await app.waitForText(t('errors.proposalLimitReached'));
+      await app.capture('proposal-limit');
+    },
+  },
+  {
+    name: 'proposal-id-pending',
+    async run(context) {
+      const { t } = context;
+      const member = await fixtures.createMember({ idStatus: 'pending' });
+      const app = await openCommunities(context, member);
+      await app.pressControl(t('communities.proposal.title'));
+      await app.waitForText(t('communities.proposal.lockedPendingMessage'));
+      await app.capture('proposal-id-pending');
+    },
+  },
+  {
     name: 'empty',
     async run(context) {
       const { t } = context;

@@ -3,7 +3,7 @@ export const NOTIFICATION_TEXTS = {
   ja: {
     like: { title: 'いいねが届きました', body: 'どんなお相手か見てみましょう。' },
     match: { title: 'マッチングしました', body: 'まずは、あいさつから始めてみませんか。' },
-    message: { title: '新しいメッセージ', body: 'アプリを開いてご確認ください。' },
+    message: { title: '新しいメッセージ', body: 'トークを開いて読みましょう。' },
     photoReview: { title: '写真を確認しました', body: '結果はマイページでご覧いただけます。' },
     idReview: { title: '本人確認のお知らせ', body: '結果はマイページでご覧いただけます。' },
     proposalReview: {
