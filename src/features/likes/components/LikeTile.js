@@ -26,8 +26,8 @@ export const LikeTile = memo(function LikeTile({ member, onSkip }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { formatNameAndAge, formatPrefecture, formatChildren, joinDetails } = useFormatters();
-  const details = joinDetails([formatPrefecture(member.prefecture), formatChildren(member)]);
+  const { formatNameAndAge, formatPrefecture, formatChildren } = useFormatters();
+  const details = [formatPrefecture(member.prefecture), formatChildren(member)].join('\n');
 
   return (
     <View style={styles.tile}>
