@@ -19,7 +19,7 @@ const isUnderAge = (error) =>
 export function useRegistration() {
   const { t, i18n } = useTranslation();
   const { apiClient, crashReporter } = useServices();
-  const { authUser, signOut } = useSession();
+  const { authUser, reloadMember, signOut } = useSession();
   const { getDraft } = useSignUpDraft();
   const requestConfirmation = useConfirmation();
   const getErrorMessage = useErrorMessage();
@@ -28,6 +28,8 @@ export function useRegistration() {
     const { routeName, email, password, ...answers } = getDraft();
     if (!authUser) await createAuthUser(apiClient, credentials);
     await callOperation(apiClient, 'createMember', { ...answers, language: i18n.language });
+    // Only the users snapshot advances the flow, so a stalled listener would strand the member here.
+    reloadMember();
     sendVerificationEmail(apiClient, i18n.language).catch(crashReporter.captureException);
   }
 
