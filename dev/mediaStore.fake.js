@@ -1,3 +1,6 @@
+// The fakes' URLs are unsigned, so they do not expire and have no signature to revoke.
+const revokeUrls = async () => {};
+
 /** A MediaStore in this process's memory. The fake services server holds one for all workers. */
 export function createInMemoryMediaStore() {
   const buffersByKey = new Map();
@@ -9,6 +12,7 @@ export function createInMemoryMediaStore() {
       buffersByKey.set(key, buffer);
     },
     getUrl: async (key) => `memory://media/${key}`,
+    revokeUrls,
     async remove(key) {
       buffersByKey.delete(key);
     },
@@ -25,6 +29,7 @@ export function createFakeMediaStore(fakeServicesClient) {
   return {
     upload: fakeServicesClient.uploadMedia,
     getUrl: async (key) => fakeServicesClient.getMediaUrl(key),
+    revokeUrls,
     remove: fakeServicesClient.removeMedia,
   };
 }

@@ -1,3 +1,4 @@
+import { ignoreNotFound } from '../database/ignoreNotFound.js';
 import { createSignedMediaUrl } from './mediaUrls.js';
 
 export function getMediaReference(firestore, key) {
@@ -17,6 +18,9 @@ export function createFirestoreMediaStore({
     },
     async getUrl(key) {
       return createSignedMediaUrl({ appSecret, baseUrl, now: getNow() }, key);
+    },
+    async revokeUrls(key) {
+      await ignoreNotFound(getMediaReference(firestore, key).update({ urlsRevokedAt: getNow() }));
     },
     async remove(key) {
       await getMediaReference(firestore, key).delete();

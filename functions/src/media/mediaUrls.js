@@ -11,6 +11,10 @@ export function isIdImageKey(key) {
   return key.startsWith('id/');
 }
 
+function getUrlLifetimeMs(key) {
+  return isIdImageKey(key) ? ID_IMAGE_URL_LIFETIME_MS : PHOTO_URL_LIFETIME_MS;
+}
+
 function computeSignature(appSecret, key, expiresAt) {
   return createHmac('sha256', deriveKey(appSecret, 'mediaUrl'))
     .update(JSON.stringify([key, expiresAt]))
@@ -18,13 +22,12 @@ function computeSignature(appSecret, key, expiresAt) {
 }
 
 export function createSignedMediaUrl({ appSecret, baseUrl, now }, key) {
-  const lifetimeMs = isIdImageKey(key) ? ID_IMAGE_URL_LIFETIME_MS : PHOTO_URL_LIFETIME_MS;
-  const expiresAt = String(now.getTime() + lifetimeMs);
+  const expiresAt = String(now.getTime() + getUrlLifetimeMs(key));
   const signature = computeSignature(appSecret, key, expiresAt);
   return `${baseUrl}?${new URLSearchParams({ key, expiresAt, signature })}`;
 }
 
-/** Returns `{ key, remainingMs }` for an unaltered, unexpired query, and null otherwise. */
+/** Returns `{ key, issuedAt, remainingMs }` for an unaltered, unexpired query, or else null. */
 export function verifySignedMediaQuery({ appSecret, now }, searchParams) {
   const key = searchParams.get('key');
   const expiresAt = searchParams.get('expiresAt');
@@ -33,5 +36,6 @@ export function verifySignedMediaQuery({ appSecret, now }, searchParams) {
   const isAuthentic =
     signature.length === expectedSignature.length && timingSafeEqual(signature, expectedSignature);
   const remainingMs = Number(expiresAt) - now.getTime();
-  return isAuthentic && remainingMs > 0 ? { key, remainingMs } : null;
+  if (!isAuthentic || remainingMs <= 0) return null;
+  return { key, issuedAt: Number(expiresAt) - getUrlLifetimeMs(key), remainingMs };
 }

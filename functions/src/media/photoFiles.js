@@ -19,6 +19,11 @@ export function listPhotoKeys(storageKey) {
   return [storageKey, createThumbnailKey(storageKey)];
 }
 
+/** Invalidates every URL issued so far. The files stay, and later URLs work. */
+export async function revokePhotoUrls(mediaStore, storageKey) {
+  await Promise.all(listPhotoKeys(storageKey).map((key) => mediaStore.revokeUrls(key)));
+}
+
 export async function removePhotoFiles(mediaStore, storageKey) {
   await Promise.all(listPhotoKeys(storageKey).map((key) => mediaStore.remove(key)));
 }

@@ -13,8 +13,10 @@ export async function serveMedia(context, request, response) {
   const grant = verifySignedMediaQuery(context, new URLSearchParams(request.url.split('?')[1]));
   if (!grant) return sendError(response, 403);
 
-  const bytes = (await getMediaReference(context.firestore, grant.key).get()).get('bytes');
-  if (!bytes) return sendError(response, 404);
+  const file = await getMediaReference(context.firestore, grant.key).get();
+  if (!file.exists) return sendError(response, 404);
+  const { bytes, urlsRevokedAt } = file.data();
+  if (urlsRevokedAt && grant.issuedAt <= urlsRevokedAt.toMillis()) return sendError(response, 403);
 
   const maxAgeSeconds = Math.floor(grant.remainingMs / 1000);
   response

@@ -1,4 +1,5 @@
 import { OperationError } from '../../domain/errors.js';
+import { revokePhotoUrls } from '../media/photoFiles.js';
 import { writeMemberSearchIndex } from '../members/memberSearchIndex.js';
 import { readMemberPhotos } from '../members/memberSources.js';
 import { notifyMember } from '../notifications/notifyMember.js';
@@ -43,8 +44,8 @@ export function listPendingPhotos(context, { cursor }) {
 }
 
 async function changePhotoReview(context, { photoId, expectedReviews, review, reason, action }) {
-  const { firestore } = context;
-  const memberId = await firestore.runTransaction(async (transaction) => {
+  const { firestore, mediaStore } = context;
+  const previousPhoto = await firestore.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(firestore.doc(`photos/${photoId}`));
     if (!snapshot.exists) throw new OperationError('notFound', 'photoId does not exist');
     assertUndecided('review', snapshot.get('review'), expectedReviews);
@@ -61,9 +62,13 @@ async function changePhotoReview(context, { photoId, expectedReviews, review, re
       reason,
       details: { photoId },
     });
-    return sources.memberId;
+    return snapshot.data();
   });
-  await notifyMember(context, memberId, { type: 'photoReview' });
+  // Other members hold URLs of a photo that was approved.
+  if (previousPhoto.review === 'approved') {
+    await revokePhotoUrls(mediaStore, previousPhoto.storageKey);
+  }
+  await notifyMember(context, previousPhoto.userId, { type: 'photoReview' });
 }
 
 export function decidePhoto(context, { photoId, decision, reason }) {
