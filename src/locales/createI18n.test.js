@@ -6,6 +6,6 @@ test.each(['<b>hi</b>', '{{name}}', '{{age}}', '{{MIN_AGE}}', '$t(common.ok)', '
     const values = { nickname, age: 38 };
 
     expect(createI18n('en').t('common.nameAndAge', values)).toBe(`${nickname}, 38`);
-    expect(createI18n('ja').t('common.nameAndAge', values)).toBe(`${nickname} 38歳`);
+    expect(createI18n('ja').t('common.nameAndAge', values)).toBe(`${nickname} 38\u2060歳`);
   },
 );

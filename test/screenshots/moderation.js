@@ -165,7 +165,7 @@ export default [
     name: 'suspended-member',
     async run({ openApp }) {
       const app = await openApp({ member });
-      await openMemberPage(app, TEST_LOGINS.suspended.email, /\d\d歳?$/);
+      await openMemberPage(app, TEST_LOGINS.suspended.email, /\d\d(\u2060歳)?$/);
       await app.capture('member-suspended', { height: 1800 });
     },
   },

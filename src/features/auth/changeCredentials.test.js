@@ -17,7 +17,7 @@ async function openSetting(rowTitle) {
 
 test('changes the e-mail address only when the link is opened', async () => {
   const newEmail = createUniqueEmail();
-  const { app, member } = await openSetting('Change e-mail address');
+  const { app, member } = await openSetting('Change e-mail');
   await app.fillField('New e-mail address', newEmail);
   await app.fillField('Current password', member.password);
 
@@ -31,7 +31,7 @@ test('changes the e-mail address only when the link is opened', async () => {
 });
 
 test('refuses the current address as the new one', async () => {
-  const { app, member } = await openSetting('Change e-mail address');
+  const { app, member } = await openSetting('Change e-mail');
   await app.fillField('New e-mail address', member.email.toUpperCase());
 
   await app.pressControl('Send the link');

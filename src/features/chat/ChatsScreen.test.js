@@ -87,7 +87,7 @@ test('a cold start offline shows the saved chats and messages, marked offline', 
   await openChat(app, woman);
 
   await app.waitForText('Saved for later');
-  await app.waitForText(/^Offline · showing what was saved/);
+  await app.waitForText(/^Offline · saved copy/);
   expect(screen.getByLabelText('Message')).toBeOnTheScreen();
 });
 

@@ -133,7 +133,7 @@ test('shows a saved profile offline with Like disabled', async () => {
   await app.pressControl(CARD_NAME);
 
   expect(await screen.findByText(MOTHER_PROFILE.intro)).toBeVisible();
-  expect(screen.getByText(/^Offline · showing what was saved/)).toBeVisible();
+  expect(screen.getByText(/^Offline · saved copy/)).toBeVisible();
   expect(screen.getByRole('button', { name: 'Like back' })).toBeDisabled();
 });
 

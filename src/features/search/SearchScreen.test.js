@@ -89,5 +89,5 @@ test('shows the cached cards, marked offline and with Like disabled, on an offli
   await app.restart();
 
   expect(await screen.findByRole('button', { name: `Like ${father.nickname}` })).toBeDisabled();
-  expect(screen.getByText(/^Offline · showing what was saved/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Offline · saved copy/)).toBeOnTheScreen();
 });

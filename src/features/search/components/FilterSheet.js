@@ -2,6 +2,7 @@ import { MAX_FILTER_PREFECTURE_COUNT } from '@hidamari/functions/domain/limits.j
 import { CHILDREN_COUNT_FILTERS } from '@hidamari/functions/domain/schemas/search.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import {
   Button,
   Card,
@@ -17,6 +18,9 @@ import { CommunityPickerSheet } from '../../communities/components/CommunityPick
 import { useFilterLabels } from '../hooks/useFilterLabels.js';
 import { EMPTY_FILTERS } from '../hooks/useSearchFilters.js';
 import { AgeRangeSlider } from './AgeRangeSlider.js';
+
+// In a shorter window the fields overflow the sheet, so its footer has to be fixed.
+const MIN_FITTING_WINDOW_HEIGHT = 780;
 
 function ChildrenFields({ hasChildren, childrenCount, onChange }) {
   const { t } = useTranslation();
@@ -58,6 +62,7 @@ function ChildrenFields({ hasChildren, childrenCount, onChange }) {
 export function FilterSheet({ isOpen, draft, onChange, onApply, onClose }) {
   const { t } = useTranslation();
   const labels = useFilterLabels(draft);
+  const { height, fontScale } = useWindowDimensions();
   const [openPicker, setOpenPicker] = useState(null);
   const updateDraft = (changes) => onChange({ ...draft, ...changes });
   const closePicker = () => setOpenPicker(null);
@@ -68,6 +73,7 @@ export function FilterSheet({ isOpen, draft, onChange, onApply, onClose }) {
         isOpen={isOpen}
         onClose={onClose}
         title={t('search.filters')}
+        isTall={height / fontScale < MIN_FITTING_WINDOW_HEIGHT}
         footer={
           <>
             <Button label={t('search.apply')} onPress={() => onApply(draft)} />
