@@ -36,6 +36,19 @@ export default [
     },
   },
   {
+    name: 'crash',
+    async run({ openApp, t }) {
+      const app = await openApp({
+        member: await fixtures.createMember(),
+        faults: ({ answerOperation }) => answerOperation('searchMembers', { items: [null] }),
+      });
+      await app.waitForText(t('common.crashTitle'));
+      await app.capture('crash');
+      // React and the crash reporter log the render error that this scenario causes.
+      app.errors.length = 0;
+    },
+  },
+  {
     name: 'credentials',
     async run({ openApp, t }) {
       const app = await openApp({ member: await fixtures.createMember() });

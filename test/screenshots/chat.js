@@ -177,6 +177,20 @@ export default [
     },
   },
   {
+    name: 'permission-denied',
+    async run({ openApp, t, language }) {
+      const { woman, man } = await createConversation(language);
+      const app = await openApp({ member: woman });
+      await app.pressControl(t('common.tabs.Chats'));
+      await app.pressControl(new RegExp(`^${man.nickname}`));
+      await app.waitForText(t('chat.maskedNote'));
+      // The rules admit only the owner of a summary.
+      await fixtures.writeDocument(`chatSummaries/${woman.uid}_${man.uid}`, { ownerId: man.uid });
+      await app.waitForText(t('chat.lockedTitle'));
+      await app.capture('permission-denied');
+    },
+  },
+  {
     name: 'suspended',
     async run({ openApp, t, language }) {
       const { woman, man } = await createConversation(language);

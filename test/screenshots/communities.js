@@ -22,7 +22,7 @@ const TEXTS_BY_LANGUAGE = {
     note: '「パン・お菓子づくり」をのぞいてみてください。',
   },
 };
-const MEMBER_ROW_TEXT = /, \d\d$|\d\d歳$/;
+const MEMBER_ROW_TEXT = /, \d\d$|\d\d\u2060歳$/;
 
 async function openCommunities({ openApp, t }, member) {
   const app = await openApp({ member });
@@ -106,6 +106,18 @@ export default [
       await app.pressControl(t('communities.join'));
       await app.waitForText(/couldn’t add|参加できません/);
       await app.capture('join-failed');
+    },
+  },
+  {
+    name: 'no-members',
+    async run(context) {
+      const { t, language } = context;
+      const app = await openCommunities(context, TEST_LOGINS.woman);
+      app.answerOperation('listCommunityMembers', { items: [], nextCursor: null });
+      await app.pressControl(t('communities.categories.children'));
+      await app.pressControl(TEXTS_BY_LANGUAGE[language].community);
+      await app.waitForText(t('communities.noMembersTitle'));
+      await app.capture('detail-no-members', { height: 1100 });
     },
   },
   {

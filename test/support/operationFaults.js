@@ -51,6 +51,8 @@ export function createOperationFaults() {
           operation,
           errorCode ? createRefusal(errorCode, parameters) : { type: 'dropRequest' },
         ),
+      answerOperation: (operation, result) =>
+        addFault(operation, { type: 'respond', status: 200, body: { result } }),
       dropOperationResponse: (operation) => addFault(operation, { type: 'dropResponse' }),
     },
   };

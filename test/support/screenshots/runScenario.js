@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { createI18n } from '../../../src/locales/createI18n.js';
 import { openApp } from '../browser/openApp.js';
+import { eraseCreatedMembers } from '../fixtures/index.js';
 import { captureVariants } from './captureVariants.js';
 
 async function saveFailurePicture(app, filePath) {
@@ -36,5 +37,7 @@ export async function runScenario({ browser, scenario, language, featureDirector
     failureLines.push(await saveFailurePicture(apps.at(-1), filePath).catch(String));
   }
   await Promise.all(apps.map((app) => app.close()));
+  // They would be the most recently active members in every later scenario's lists.
+  await eraseCreatedMembers();
   return { captures, failureLines };
 }

@@ -28,7 +28,7 @@ export function useRegistration() {
     const { routeName, email, password, ...answers } = getDraft();
     if (!authUser) await createAuthUser(apiClient, credentials);
     await callOperation(apiClient, 'createMember', { ...answers, language: i18n.language });
-    // Only the users snapshot advances the flow, so a stalled listener would strand the member here.
+    // Only a users snapshot advances the flow. Restarting the listener guarantees a current one.
     reloadMember();
     sendVerificationEmail(apiClient, i18n.language).catch(crashReporter.captureException);
   }
