@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { fixtures, renderApp } from '../../../test/support/app/index.js';
 import {
@@ -26,6 +26,10 @@ async function openConsoleAt(queueName, title) {
 async function createApplicant() {
   const applicant = await fixtures.createMember({ idStatus: 'pending', birthDate: '1988-06-02' });
   return { ...applicant, submissionId: await backdateIdSubmission(fixtures, applicant) };
+}
+
+function findIdImages({ submissionId }) {
+  return screen.UNSAFE_root.findAll(({ props }) => props.source?.uri?.includes(submissionId));
 }
 
 function approveAsOtherModerator({ submissionId }) {
@@ -57,6 +61,13 @@ async function createProposal(proposer, name, createdAt) {
   return proposalId;
 }
 
+function buildPendingPhotoGroup(nickname) {
+  return {
+    member: { id: nickname, nickname },
+    photos: [{ id: nickname, image: { key: nickname, url: nickname }, createdAt: Date.now() }],
+  };
+}
+
 describe('ID checks', () => {
   test('keeps ID images out of the image cache and the stored query cache', async () => {
     const applicant = await createApplicant();
@@ -64,12 +75,21 @@ describe('ID checks', () => {
     await app.pressControl('Selfie');
     await app.waitForStoredText(moderator.nickname);
 
-    const idImages = screen.UNSAFE_root.findAll(({ props }) =>
-      props.source?.uri?.includes(applicant.submissionId),
-    );
+    const idImages = findIdImages(applicant);
     expect(new Set(idImages.map(({ props }) => props.cachePolicy))).toEqual(new Set(['none']));
     const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
     expect(JSON.stringify(storedEntries)).not.toContain(applicant.submissionId);
+    await approveAsOtherModerator(applicant);
+  });
+
+  test('offers to reload an ID image that failed to load', async () => {
+    const applicant = await createApplicant();
+    const app = await openConsoleAt('idSubmissions', applicant.nickname);
+    fireEvent(findIdImages(applicant)[0], 'error');
+
+    await app.pressControl('Reload image');
+
+    expect(screen.queryByText('Reload image')).toBeNull();
     await approveAsOtherModerator(applicant);
   });
 
@@ -135,6 +155,23 @@ describe('ID checks', () => {
     expect(screen.queryByText(applicant.nickname)).toBeNull();
     expect(await readUser(applicant)).toMatchObject({ idStatus: 'approved' });
   });
+});
+
+test('lists the next page of a queue on Show more', async () => {
+  const createPage = (nicknames, nextCursor) => ({
+    items: nicknames.map(buildPendingPhotoGroup),
+    nextCursor,
+  });
+  const app = await renderApp({ member: moderator });
+  app.answerOperation('listPendingPhotos', createPage(['Aki', 'Eri', 'Mai', 'Rei', 'Yui'], 'next'));
+  await app.pressControl(app.t('moderation.queues.photos.tab'));
+  await app.pressControl(/^Show the queue/);
+  app.answerOperation('listPendingPhotos', createPage(['Sayuri'], null));
+
+  await app.pressControl('Show more');
+
+  await app.waitForText('Sayuri');
+  expect(screen.queryByText('Show more')).toBeNull();
 });
 
 test('decides the photos of one member in turn', async () => {

@@ -80,6 +80,18 @@ test('grants the role, lists that in the audit log, and revokes it', async () =>
   await app.waitForText(new RegExp(`^Member: ${member.nickname}\\s.*${moderator.nickname}$`));
 });
 
+test('says that the account no longer exists when its member has deleted it', async () => {
+  const member = await fixtures.createMember();
+  const app = await openPageOf(member);
+  await app.pressControl('Back');
+  await fixtures.callOperation(member, 'eraseMemberData');
+
+  await app.pressControl(new RegExp(`^${member.nickname}`));
+
+  await app.waitForText('This account no longer exists');
+  expect(screen.queryByRole('button', { name: 'Suspend' })).toBeNull();
+});
+
 test('offers no action on the moderator’s own account', async () => {
   const app = await openPageOf(moderator);
 

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { fixtures, renderApp } from '../../../test/support/app/index.js';
 import {
@@ -93,6 +93,17 @@ test('links to the settings when the camera is denied, and continues on return',
   app.setAppState('background');
   await app.setFakeState({ isCameraDenied: false });
   app.setAppState('active');
+
+  expect(await screen.findByTestId('camera-view', { hidden: true })).toBeOnTheScreen();
+});
+
+test('says that the camera did not start, and starts it again on retry', async () => {
+  const { app } = await openVerification('none');
+  await app.pressControl('Take the photos');
+  fireEvent(await screen.findByTestId('camera-view', { hidden: true }), 'mountError');
+  await app.waitForText('The camera didn’t start');
+
+  await app.pressControl('Retry');
 
   expect(await screen.findByTestId('camera-view', { hidden: true })).toBeOnTheScreen();
 });
