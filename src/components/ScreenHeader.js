@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactWidth } from '../hooks/useIsCompactWidth.js';
 import { MAX_CHROME_FONT_SCALE, sizes, spacing } from '../theme/index.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
@@ -20,13 +21,14 @@ export function BackButton(buttonProps) {
 
 /** `leading` is the back button unless given; tab screens pass the Logo. */
 export function ScreenHeader({ title, leading = <BackButton />, trailing }) {
+  const isCompactWidth = useIsCompactWidth();
   return (
     <View style={styles.header}>
       <View style={styles.side}>{leading}</View>
       <View style={styles.title}>
         {Boolean(title) && (
           <AppText
-            variant="header"
+            variant={isCompactWidth ? 'rowTitle' : 'header'}
             role="heading"
             isCentered
             numberOfLines={2}

@@ -173,7 +173,7 @@ export default [
       await app.pressControl(t('common.back'));
       await fixtures.callOperation(mother, 'blockMember', { memberId: viewer.uid });
       await openReceivedLike(app, mother);
-      await app.waitForText(t('errors.memberUnavailable'));
+      await app.waitForText(t('profile.detail.goneTitle'));
       await app.capture('detail-gone');
     },
   },

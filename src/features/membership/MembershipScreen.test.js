@@ -42,7 +42,7 @@ test('says when the plan has ended', async () => {
 
 test('tells an unverified man before he pays that messaging needs an approved ID', async () => {
   const { app } = await renderMembership({ idStatus: 'none' });
-  await app.waitForText('Messaging also needs an approved ID');
+  await app.waitForText('Messaging also needs your ID');
 });
 
 test.each([

@@ -32,7 +32,7 @@ export function ProfileDetailScreen({ navigation, route }) {
         <Screen header={<ScreenHeader />}>
           <StateView
             art="leaf-fluttering-in-wind"
-            title={t('errors.memberUnavailable')}
+            title={t('profile.detail.goneTitle')}
             message={t('profile.detail.goneMessage')}
             action={{ label: t('profile.detail.goneAction'), onPress: () => navigation.goBack() }}
           />

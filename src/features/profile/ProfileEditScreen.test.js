@@ -183,7 +183,7 @@ describe('the draft', () => {
   test('cannot be saved offline, and the screen says why', async () => {
     const { app } = await openEditor();
     await app.goOffline();
-    await app.waitForText('Offline · reconnect to make changes');
+    await app.waitForText('Offline · changes can’t be saved');
 
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });

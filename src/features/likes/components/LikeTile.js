@@ -37,22 +37,24 @@ export const LikeTile = memo(function LikeTile({ member, onSkip }) {
         onPress={() => navigation.navigate('ProfileDetail', { memberId: member.id })}
         style={styles.summary}
       >
-        <MemberPhoto photo={member.photo} style={styles.photo} />
-        {member.sharedCommunityCount > 0 && (
-          <Tag
-            tone="surface"
-            icon="sparkles"
-            label={t('likes.sharedCount', { count: member.sharedCommunityCount })}
-            style={styles.sharedTag}
-          />
-        )}
+        <View>
+          <MemberPhoto photo={member.photo} style={styles.photo} />
+          {member.isVerified && (
+            <View style={styles.verifiedMark}>
+              <VerifiedMark size={15} />
+            </View>
+          )}
+          {member.sharedCommunityCount > 0 && (
+            <Tag
+              tone="surface"
+              icon="sparkles"
+              label={t('likes.sharedCount', { count: member.sharedCommunityCount })}
+              style={styles.sharedTag}
+            />
+          )}
+        </View>
         <View style={styles.texts}>
-          <View style={styles.nameRow}>
-            <AppText variant="rowTitle" style={styles.name}>
-              {formatNameAndAge(member)}
-            </AppText>
-            {member.isVerified && <VerifiedMark size={15} />}
-          </View>
+          <AppText variant="rowTitle">{formatNameAndAge(member)}</AppText>
           <AppText variant="caption" color="textMuted">
             {details}
           </AppText>
@@ -99,16 +101,22 @@ const useStyles = createThemedStyles((colors) => ({
   },
   summary: { flexGrow: 1 },
   photo: { width: '100%', aspectRatio: 1 },
-  sharedTag: {
+  verifiedMark: {
     position: 'absolute',
     top: spacing.sm,
+    right: spacing.sm,
+    padding: 5,
+    borderRadius: radii.round,
+    backgroundColor: colors.surface,
+  },
+  sharedTag: {
+    position: 'absolute',
+    bottom: spacing.sm,
     left: spacing.sm,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
   texts: { gap: 2, padding: spacing.md },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flexShrink: 1 },
   actions: { flexDirection: 'row', gap: spacing.sm, padding: spacing.md, paddingTop: 0 },
   skip: { backgroundColor: colors.fill },
   like: { flex: 1 },
