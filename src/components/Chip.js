@@ -11,7 +11,7 @@ const SELECTION_PROP_BY_ROLE = {
   checkbox: 'aria-checked',
 };
 
-/** A pressable pill. Its touch target is 44 pt high, so rows of chips need no vertical gap. */
+/** A pressable pill. Its touch target is higher than the pill, so rows need no vertical gap. */
 export function Chip({ label, icon, role = 'button', isSelected = false, isTinted, ...props }) {
   const styles = useStyles();
   const selectionProps = { [SELECTION_PROP_BY_ROLE[role]]: isSelected };
@@ -39,7 +39,12 @@ export function ChipGroup({ style, ...viewProps }) {
 
 const useStyles = createThemedStyles((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   pill: {
     minHeight: sizes.chip,
     minWidth: sizes.touchTarget,

@@ -72,6 +72,6 @@ export function TextField({
 
 const styles = StyleSheet.create({
   multiline: { minHeight: 96, textAlignVertical: 'top', ...typography.body },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   counter: { marginLeft: 'auto' },
 });

@@ -36,5 +36,8 @@ export const durationsMs = { fast: 150, normal: 250 };
 /** Cap for all text. iOS goes up to 3.6, at which a word no longer fits on a line. */
 export const MAX_FONT_SCALE = 2;
 
+/** Cap for headings, which keeps them below the size of a title. */
+export const MAX_HEADING_FONT_SCALE = 1.6;
+
 /** Cap for text that is large already or has a fixed space: titles, headers, badges and tabs. */
 export const MAX_CHROME_FONT_SCALE = 1.3;

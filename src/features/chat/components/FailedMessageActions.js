@@ -43,7 +43,14 @@ export function FailedMessageActions({ messageId, errorCode }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  actions: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
   status: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   statusText: { flexShrink: 1 },
   action: {

@@ -1,10 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PagedList, Skeleton } from '../../../components/index.js';
+import { useIsLargeText } from '../../../hooks/useIsLargeText.js';
 import { spacing } from '../../../theme/index.js';
 import { CommunityCard, CommunityCardSkeleton } from './CommunityCard.js';
 
 const SKELETON_CARD_COUNT = 6;
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
 // Each card has this margin on every side.
 const HALF_GAP = spacing.md / 2;
 
@@ -22,7 +22,7 @@ function GridSkeleton({ columnCount }) {
 
 /** Cover cards over a PagedList `list`. `memberships` is the result of `useMemberships`. */
 export function CommunityGrid({ memberships, isLoading, emptyState, onOpen, ...listProps }) {
-  const columnCount = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2;
+  const columnCount = useIsLargeText() ? 1 : 2;
   const skeleton = <GridSkeleton columnCount={columnCount} />;
   return (
     <PagedList

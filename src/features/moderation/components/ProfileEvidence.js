@@ -2,6 +2,7 @@ import { PROFILE_TEXT_FIELDS } from '@hidamari/functions/domain/enums.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Card, Chip, IconButton } from '../../../components/index.js';
+import { useIsLargeText } from '../../../hooks/useIsLargeText.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { createThemedStyles, spacing } from '../../../theme/index.js';
 import { createAction } from '../moderatorActions.js';
@@ -13,11 +14,12 @@ function PhotoGrid({ photos, onTakeDown }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   const images = photos.map(({ image }) => image);
   return (
     <View style={styles.grid}>
       {photos.map(({ id, review }, index) => (
-        <View key={id} style={styles.cell}>
+        <View key={id} style={[styles.cell, isLargeText && styles.wideCell]}>
           <EvidenceImage
             images={images}
             index={index}
@@ -107,6 +109,7 @@ const useStyles = createThemedStyles((colors) => ({
   card: { gap: spacing.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   cell: { width: '31%', minWidth: 98, gap: spacing.xs },
+  wideCell: { width: '48%' },
   photo: { aspectRatio: 8 / 9 },
   field: {
     flexDirection: 'row',

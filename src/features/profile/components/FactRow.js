@@ -1,18 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText, Icon } from '../../../components/index.js';
+import { useIsLargeText } from '../../../hooks/useIsLargeText.js';
 import { createThemedStyles, spacing } from '../../../theme/index.js';
 
 const BLANK_VALUE = '—';
 
 /**
  * One labelled value in a Card. A null `value` shows a dash, `lockedReason` replaces a withheld
- * value, and `isParagraph` sets long text under its label.
+ * value, and `isParagraph` sets long text under its label. Large text is always stacked.
  */
 export function FactRow({ label, value, lockedReason, isParagraph = false }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isStacked = isParagraph && Boolean(value);
+  const isLargeText = useIsLargeText();
+  const isStacked = isLargeText || (isParagraph && Boolean(value));
   const spokenValue = lockedReason ?? value ?? t('profile.detail.notAnswered');
   return (
     <View

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Avatar, Button, Card, Tag, VerifiedTag } from '../../../components/index.js';
 import { useMember } from '../../../context/SessionContext.js';
 import { useFormatters } from '../../../hooks/useFormatters.js';
+import { useIsLargeText } from '../../../hooks/useIsLargeText.js';
 import { spacing } from '../../../theme/index.js';
 
 /** The top of the Me tab. `children` go between the member's name and the two buttons. */
@@ -13,6 +14,8 @@ export function OwnProfileCard({ photo, children }) {
   const navigation = useNavigation();
   const { formatNameAndAge, formatPrefecture } = useFormatters();
   const { id, nickname, birthDate, prefecture, idStatus, visibility } = useMember();
+  const isLargeText = useIsLargeText();
+  const buttonStyle = !isLargeText && styles.rowButton;
   return (
     <Card>
       <View style={styles.identity}>
@@ -31,19 +34,19 @@ export function OwnProfileCard({ photo, children }) {
         </View>
       </View>
       {children}
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, !isLargeText && styles.buttonRow]}>
         <Button
           isCompact
           label={t('profile.me.edit')}
           onPress={() => navigation.navigate('ProfileEdit')}
-          style={styles.button}
+          style={buttonStyle}
         />
         <Button
           isCompact
           variant="secondary"
           label={t('profile.me.preview')}
           onPress={() => navigation.navigate('ProfileDetail', { memberId: id })}
-          style={styles.button}
+          style={buttonStyle}
         />
       </View>
     </Card>
@@ -54,6 +57,7 @@ const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   texts: { flex: 1, gap: 2 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 2 },
-  buttons: { flexDirection: 'row', gap: 10 },
-  button: { flex: 1 },
+  buttons: { gap: 10 },
+  buttonRow: { flexDirection: 'row' },
+  rowButton: { flex: 1 },
 });

@@ -29,12 +29,12 @@ export function ProfileSummary({ member }) {
           {t(`common.activity.${activity}`)}
         </AppText>
         {member.likeState === 'received' && (
-          <>
-            <Icon name="heart" size={13} color="accent" style={styles.likeIcon} />
+          <View style={styles.likesYou}>
+            <Icon name="heart" size={13} color="accent" />
             <AppText variant="captionStrong" color="accent">
               {t('profile.detail.likesYou')}
             </AppText>
-          </>
+          </View>
         )}
       </View>
       <View style={[styles.wrappingRow, styles.tags]}>
@@ -63,6 +63,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.inputBorder,
   },
   activeTodayDot: { backgroundColor: colors.success },
-  likeIcon: { marginLeft: 6 },
+  likesYou: { flexDirection: 'row', alignItems: 'center', gap: 6, marginLeft: 6 },
   tags: { marginTop: spacing.sm },
 }));

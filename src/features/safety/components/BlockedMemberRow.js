@@ -4,6 +4,7 @@ import { Avatar, Button, ListRow } from '../../../components/index.js';
 import { useConfirmation } from '../../../context/ConfirmationContext.js';
 import { useToast } from '../../../context/ToastContext.js';
 import { useFormatters } from '../../../hooks/useFormatters.js';
+import { useIsLargeText } from '../../../hooks/useIsLargeText.js';
 import { useIsOnline } from '../../../hooks/useIsOnline.js';
 import { useOperationMutation } from '../../../hooks/useOperation.js';
 import { recordUnblock } from '../blockCache.js';
@@ -15,6 +16,7 @@ export function BlockedMemberRow({ member: { id: memberId, nickname, blockedAt }
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const isOnline = useIsOnline();
+  const isLargeText = useIsLargeText();
   // The list recycles this component for other members, so the request is tracked by key.
   const mutationKey = ['unblockMember', memberId];
   const isUnblocking = useIsMutating({ mutationKey }) > 0;
@@ -37,7 +39,7 @@ export function BlockedMemberRow({ member: { id: memberId, nickname, blockedAt }
 
   return (
     <ListRow
-      leading={<Avatar photo={null} size={44} />}
+      leading={isLargeText ? null : <Avatar photo={null} size={44} />}
       title={nickname}
       subtitle={t('safety.blocked.since', { date: formatDate(blockedAt) })}
       trailing={
