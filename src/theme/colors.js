@@ -46,7 +46,7 @@ const dark = {
 
 // Colours drawn over photos and art, which look the same in both colour schemes.
 const media = {
-  scrim: 'rgba(23, 18, 26, 0.6)',
+  scrim: 'rgba(0, 0, 0, 0.6)',
   mediaBackground: '#000000',
   onMedia: '#ffffff',
   onGradient: '#1f1a24',

@@ -94,7 +94,7 @@ export function MemberLookupScreen({ navigation }) {
       {query === '' ? (
         <ScrollView contentContainerStyle={styles.prompt} keyboardDismissMode="on-drag">
           <StateView
-            art="bust-in-silhouette"
+            art="identification-card"
             title={t('moderation.lookup.promptTitle')}
             message={t('moderation.lookup.promptMessage')}
           />
