@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/index.js';
 import { useToast } from '../../context/ToastContext.js';
 import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useOwnDocument } from '../../hooks/useOwnDocument.js';
 import { PhotoEditor } from '../photos/components/PhotoEditor.js';
 import { usePhotoEditor } from '../photos/hooks/usePhotoEditor.js';
 import { OnboardingScreen } from './components/OnboardingScreen.js';
@@ -13,6 +14,8 @@ export function OnboardingPhotosScreen() {
   const isOnline = useIsOnline();
   const editor = usePhotoEditor();
   const { completeStep, isCompleting } = useOnboardingStep('photos');
+  // Fills the cache, so that the next step opens with its form instead of a skeleton.
+  useOwnDocument('profiles');
 
   function handleContinue() {
     if (editor.photos.length > 0) completeStep();

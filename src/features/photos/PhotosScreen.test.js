@@ -169,3 +169,15 @@ test('continues sign-up only once a photo is stored', async () => {
 
   expect(await screen.findByText('Introduce yourself')).toBeVisible();
 });
+
+test('opens the next sign-up step with its form already loaded', async () => {
+  const member = await fixtures.createMember({ idStatus: 'none', onboardingStep: 'photos' });
+  const app = await renderApp({ member });
+  await findButton(/^Main photo,/);
+  await app.waitForStoredText(member.profile.intro);
+  await app.pressControl('Continue');
+
+  await app.waitForText('Introduce yourself');
+
+  expect(screen.getByLabelText('Self-introduction')).toHaveDisplayValue(member.profile.intro);
+});
