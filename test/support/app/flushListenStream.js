@@ -1,10 +1,18 @@
 import { doc, getDocFromServer } from 'firebase/firestore';
 
+let runningFirestore = null;
+
+/** Sets the Firestore instance of the rendered app, or null once that app has been unmounted. */
+export function setRunningFirestore(firestore) {
+  runningFirestore = firestore;
+}
+
 /**
- * Makes a round trip on Firestore's listen stream, so that the emulator has received every earlier
- * unsubscribe. It keeps the queries of a closed stream and evaluates them again on each write.
+ * Makes a round trip on the rendered app's listen stream, after which the emulator has applied
+ * every earlier subscribe and unsubscribe.
  */
-export async function flushListenStream(firestore) {
+export async function flushListenStream() {
+  if (!runningFirestore) return;
   // The rules refuse this read, and offline it fails at once; neither outcome matters.
-  await Promise.allSettled([getDocFromServer(doc(firestore, 'unreadable/document'))]);
+  await Promise.allSettled([getDocFromServer(doc(runningFirestore, 'unreadable/document'))]);
 }

@@ -10,7 +10,7 @@ import { createI18n } from '../../../src/locales/createI18n.js';
 import { authPersistence } from '../../../src/services/authPersistence.js';
 import { openStorage } from '../../../src/storage/openStorage.js';
 import { addCleanupTask, unmountAndCleanUp } from './cleanupTasks.js';
-import { flushListenStream } from './flushListenStream.js';
+import { flushListenStream, setRunningFirestore } from './flushListenStream.js';
 import * as interactions from './interactions.js';
 import { setAppState } from './mocks/appState.js';
 import { operationFaults } from './network.js';
@@ -29,8 +29,11 @@ async function launchApp({ member, fakeState }) {
   const { apiClient } = devApp.services;
   const deviceModules = createFakeDeviceModules(devApp);
 
+  setRunningFirestore(apiClient.firestore);
   addCleanupTask(async () => {
-    await flushListenStream(apiClient.firestore);
+    // The emulator keeps the queries of a closed stream, and evaluates them again on each write.
+    await flushListenStream();
+    setRunningFirestore(null);
     devApp.dispose();
     await deleteApp(apiClient.app);
   });
