@@ -4,7 +4,7 @@ import { getSampleImage } from './sampleImages.js';
 
 /** expo-camera's CameraView: the back camera sees a sample ID and the front one a portrait. */
 export function createFakeCameraView(fakeServicesClient) {
-  return function FakeCameraView({ ref, facing, onCameraReady, style, children }) {
+  return function FakeCameraView({ ref, facing, onCameraReady, onMountError, style, children }) {
     const image = getSampleImage(fakeServicesClient, facing === 'front' ? 'portrait' : 'id-card');
 
     useImperativeHandle(ref, () => ({ takePictureAsync: async () => image }));
@@ -17,6 +17,7 @@ export function createFakeCameraView(fakeServicesClient) {
         <Image
           source={{ uri: image.uri }}
           resizeMode={facing === 'front' ? 'cover' : 'contain'}
+          onError={onMountError}
           style={StyleSheet.absoluteFill}
         />
         {children}

@@ -162,6 +162,28 @@ export default [
     },
   },
   {
+    name: 'deleted-member',
+    async run({ openApp, t }) {
+      const app = await openApp({ member });
+      await openMemberPage(app, TEST_LOGINS.manWithPlan.email, /^Kenji/);
+      await app.pressControl(t('common.back'));
+      app.failOperation('getModeratedMember', 'notFound');
+      await app.pressControl(/^Kenji/);
+      await app.waitForText(t('moderation.member.goneTitle'));
+      await app.capture('member-deleted');
+    },
+  },
+  {
+    name: 'image-failed',
+    async run({ openApp, t }) {
+      const app = await openApp({ member });
+      await app.page.route(/\/media\/id\//, (route) => route.abort());
+      await app.restart();
+      await app.waitForText(t('moderation.image.reload'));
+      await app.capture('id-image-failed');
+    },
+  },
+  {
     name: 'suspended-member',
     async run({ openApp }) {
       const app = await openApp({ member });

@@ -53,6 +53,17 @@ export default [
     },
   },
   {
+    name: 'camera-unavailable',
+    async run({ openApp, t }) {
+      const app = await openVerificationStep(openApp, 'none');
+      // The fake camera reports a mount error when its sample image fails to load.
+      await app.page.route(/\/samples\//, (route) => route.abort());
+      await app.pressControl(t('verification.start'));
+      await app.waitForText(t('verification.capture.unavailable.title'));
+      await app.capture('camera-unavailable');
+    },
+  },
+  {
     name: 'approved',
     async run({ openApp, t }) {
       const app = await openApp({ member: await fixtures.createMember() });

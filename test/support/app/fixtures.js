@@ -4,7 +4,7 @@ const { callFixture } = globalThis.nodeBridge;
 const READ_ONLY_NAME_PATTERN = /^(find|list|read)/;
 
 async function runFixture(name, parameters) {
-  // The emulator never sends a listener a write that commits while that listener is being added.
+  // The emulator can drop a write that commits while a listener is being added.
   if (!READ_ONLY_NAME_PATTERN.test(name)) await flushListenStream();
   return JSON.parse(await callFixture(name, parameters));
 }
